@@ -1,0 +1,1 @@
+"""The development server and its stand-ins. The release works without this package."""

@@ -1,0 +1,1 @@
+"""API and ingestion for Rendita, the rental investment finder for Corsica."""

@@ -1,0 +1,1 @@
+"""The Corsican municipalities bundled with the server."""

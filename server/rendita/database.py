@@ -1,0 +1,19 @@
+from sqlalchemy import Engine, create_engine, make_url
+
+CONNECT_TIMEOUT_SECONDS = 3
+POOL_SIZE = 10
+POOL_TIMEOUT_SECONDS = 5
+
+
+def create_database_engine(database_url: str) -> Engine:
+    """Create an engine for a `postgresql://` URL that fails fast and reconnects by itself."""
+    return create_engine(
+        make_url(database_url).set(drivername="postgresql+psycopg"),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        pool_pre_ping=True,
+        # Bound values include email addresses and hashes, which must not reach a log.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )

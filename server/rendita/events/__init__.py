@@ -1,0 +1,1 @@
+"""Change notifications, carried between processes by PostgreSQL LISTEN/NOTIFY."""

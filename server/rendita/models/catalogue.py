@@ -4,7 +4,7 @@ import uuid
 from datetime import date, datetime
 from typing import TypedDict
 
-from sqlalchemy import ARRAY, DateTime, Double, ForeignKey, Text
+from sqlalchemy import ARRAY, ForeignKey, Text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -17,7 +17,6 @@ from rendita.enums import (
     SaleRestriction,
 )
 from rendita.models.base import Base
-from rendita.models.column_types import create_enum_type
 
 
 class StoredSourceRef(TypedDict):
@@ -39,32 +38,28 @@ class StoredPricePoint(TypedDict):
 class PropertyAttributes:
     """The columns that a listing states and that a property merges from its listings."""
 
-    lat: Mapped[float] = mapped_column(Double)
-    lon: Mapped[float] = mapped_column(Double)
+    lat: Mapped[float]
+    lon: Mapped[float]
     price: Mapped[int]
     rooms: Mapped[int | None]
     bedrooms: Mapped[int | None]
-    surface_m2: Mapped[float | None] = mapped_column(Double)
-    monthly_charges: Mapped[float | None] = mapped_column(Double)
-    property_tax: Mapped[float | None] = mapped_column(Double)
+    surface_m2: Mapped[float | None]
+    monthly_charges: Mapped[float | None]
+    property_tax: Mapped[float | None]
     under_offer: Mapped[bool]
     needs_renovation: Mapped[bool]
     is_tenanted: Mapped[bool]
     is_position_approximate: Mapped[bool]
-    type: Mapped[PropertyType] = mapped_column(create_enum_type(PropertyType))
-    city_code: Mapped[str] = mapped_column(Text)
-    energy_class: Mapped[EnergyClass] = mapped_column(create_enum_type(EnergyClass))
-    ghg_class: Mapped[EnergyClass] = mapped_column(create_enum_type(EnergyClass))
-    construction_period: Mapped[ConstructionPeriod] = mapped_column(
-        create_enum_type(ConstructionPeriod)
-    )
-    rental_mode: Mapped[RentalMode] = mapped_column(create_enum_type(RentalMode))
-    sale_restriction: Mapped[SaleRestriction | None] = mapped_column(
-        create_enum_type(SaleRestriction)
-    )
+    type: Mapped[PropertyType]
+    city_code: Mapped[str]
+    energy_class: Mapped[EnergyClass]
+    ghg_class: Mapped[EnergyClass]
+    construction_period: Mapped[ConstructionPeriod]
+    rental_mode: Mapped[RentalMode]
+    sale_restriction: Mapped[SaleRestriction | None]
     photos: Mapped[list[str]] = mapped_column(ARRAY(Text))
-    first_seen_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
-    last_seen_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
+    first_seen_at: Mapped[datetime]
+    last_seen_at: Mapped[datetime]
 
 
 class Property(PropertyAttributes, Base):
@@ -76,16 +71,18 @@ class Property(PropertyAttributes, Base):
     __tablename__ = "properties"
 
     id: Mapped[uuid.UUID] = mapped_column(primary_key=True)
-    status: Mapped[PropertyStatus] = mapped_column(create_enum_type(PropertyStatus))
+    status: Mapped[PropertyStatus]
     # Null for a restricted sale, so a null rent alone decides that there is no score.
-    est_rent_monthly: Mapped[float | None] = mapped_column(Double)
+    est_rent_monthly: Mapped[float | None]
     # Values of EstimatedField.
     estimated_fields: Mapped[list[str]] = mapped_column(ARRAY(Text))
     # A copy of the municipality's MarketStat; all four are null when there is none.
-    market_median_price_m2: Mapped[float | None] = mapped_column(Double)
+    market_median_price_m2: Mapped[float | None]
     market_sample_count: Mapped[int | None]
     market_period_from: Mapped[date | None]
     market_period_to: Mapped[date | None]
+    # In percent. Null without a surface, with too few sales, or for a restricted sale.
+    market_gap_pct: Mapped[float | None]
     previous_price: Mapped[int | None]
     # Oldest first; the last element holds the current price.
     price_history: Mapped[list[StoredPricePoint]] = mapped_column(JSONB)
@@ -98,17 +95,17 @@ class Listing(PropertyAttributes, Base):
 
     __tablename__ = "listings"
 
-    platform: Mapped[str] = mapped_column(Text, primary_key=True)
-    external_id: Mapped[str] = mapped_column(Text, primary_key=True)
+    platform: Mapped[str] = mapped_column(primary_key=True)
+    external_id: Mapped[str] = mapped_column(primary_key=True)
     # Deferred, because a new property is built from its listings after they are written.
     property_id: Mapped[uuid.UUID] = mapped_column(
         ForeignKey("properties.id", deferrable=True, initially="DEFERRED"), index=True
     )
     # The order in which listings joined the property; 0 is its first listing.
     join_index: Mapped[int]
-    url: Mapped[str | None] = mapped_column(Text)
-    monthly_rent: Mapped[float | None] = mapped_column(Double)
+    url: Mapped[str | None]
+    monthly_rent: Mapped[float | None]
     # The source's own revision marker, which lets it skip downloading an unchanged listing.
-    source_version: Mapped[str | None] = mapped_column(Text)
+    source_version: Mapped[str | None]
     # Null while the listing is live.
-    expired_at: Mapped[datetime | None] = mapped_column(DateTime(timezone=True))
+    expired_at: Mapped[datetime | None]

@@ -2,13 +2,12 @@
 
 from datetime import datetime
 
-from sqlalchemy import BigInteger, DateTime, Identity, Index, Text
+from sqlalchemy import BigInteger, Identity, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rendita.enums import RunStatus
 from rendita.models.base import Base
-from rendita.models.column_types import create_enum_type
 
 
 class IngestionRun(Base):
@@ -18,10 +17,10 @@ class IngestionRun(Base):
     __table_args__ = (Index("ix_ingestion_runs_source_id", "source", "id"),)
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    source: Mapped[str] = mapped_column(Text)
-    status: Mapped[RunStatus] = mapped_column(create_enum_type(RunStatus))
-    started_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
-    finished_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
+    source: Mapped[str]
+    status: Mapped[RunStatus]
+    started_at: Mapped[datetime]
+    finished_at: Mapped[datetime]
     read_count: Mapped[int] = mapped_column(default=0)
     created_count: Mapped[int] = mapped_column(default=0)
     updated_count: Mapped[int] = mapped_column(default=0)
@@ -29,7 +28,7 @@ class IngestionRun(Base):
     expired_count: Mapped[int] = mapped_column(default=0)
     # The number of skipped rows for each reason.
     skipped_counts: Mapped[dict[str, int]] = mapped_column(JSONB, default=dict)
-    error: Mapped[str | None] = mapped_column(Text)
+    error: Mapped[str | None]
 
 
 class JobSchedule(Base):
@@ -37,5 +36,5 @@ class JobSchedule(Base):
 
     __tablename__ = "job_schedules"
 
-    name: Mapped[str] = mapped_column(Text, primary_key=True)
-    due_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
+    name: Mapped[str] = mapped_column(primary_key=True)
+    due_at: Mapped[datetime]

@@ -2,12 +2,11 @@
 
 from datetime import date
 
-from sqlalchemy import BigInteger, Double, Identity, Index, Text
+from sqlalchemy import BigInteger, Identity, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rendita.enums import PropertyType, RentSegment
 from rendita.models.base import Base
-from rendita.models.column_types import create_enum_type
 
 
 class Sale(Base):
@@ -20,14 +19,14 @@ class Sale(Base):
     )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    city_code: Mapped[str] = mapped_column(Text)
-    type: Mapped[PropertyType] = mapped_column(create_enum_type(PropertyType))
+    city_code: Mapped[str]
+    type: Mapped[PropertyType]
     sold_on: Mapped[date] = mapped_column(index=True)
-    price: Mapped[float] = mapped_column(Double)
-    surface_m2: Mapped[float] = mapped_column(Double)
+    price: Mapped[float]
+    surface_m2: Mapped[float]
     rooms: Mapped[int | None]
-    lat: Mapped[float | None] = mapped_column(Double)
-    lon: Mapped[float | None] = mapped_column(Double)
+    lat: Mapped[float | None]
+    lon: Mapped[float | None]
 
 
 class MarketStat(Base):
@@ -35,9 +34,9 @@ class MarketStat(Base):
 
     __tablename__ = "market_stats"
 
-    city_code: Mapped[str] = mapped_column(Text, primary_key=True)
-    type: Mapped[PropertyType] = mapped_column(create_enum_type(PropertyType), primary_key=True)
-    median_price_m2: Mapped[float] = mapped_column(Double)
+    city_code: Mapped[str] = mapped_column(primary_key=True)
+    type: Mapped[PropertyType] = mapped_column(primary_key=True)
+    median_price_m2: Mapped[float]
     sample_count: Mapped[int]
     period_from: Mapped[date]
     period_to: Mapped[date]
@@ -48,9 +47,9 @@ class RentIndicator(Base):
 
     __tablename__ = "rent_indicators"
 
-    city_code: Mapped[str] = mapped_column(Text, primary_key=True)
-    segment: Mapped[RentSegment] = mapped_column(create_enum_type(RentSegment), primary_key=True)
-    rent_per_m2: Mapped[float] = mapped_column(Double)
+    city_code: Mapped[str] = mapped_column(primary_key=True)
+    segment: Mapped[RentSegment] = mapped_column(primary_key=True)
+    rent_per_m2: Mapped[float]
 
 
 class TaxRate(Base):
@@ -58,6 +57,6 @@ class TaxRate(Base):
 
     __tablename__ = "tax_rates"
 
-    city_code: Mapped[str] = mapped_column(Text, primary_key=True)
+    city_code: Mapped[str] = mapped_column(primary_key=True)
     year: Mapped[int]
-    rate_pct: Mapped[float] = mapped_column(Double)
+    rate_pct: Mapped[float]

@@ -4,34 +4,37 @@ from typing import Any
 
 import sqlalchemy as sa
 from alembic import op
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.dialects.postgresql import ENUM, JSONB
 
 revision = "0001"
 down_revision = None
 
-ENUM = sa.String(32)
 TIMESTAMP = sa.DateTime(timezone=True)
+ENUM_VALUES = {
+    "constructionperiod": "pre1949 1949_1974 1975_2000 post2000 unknown",
+    "energyclass": "A B C D E F G unknown",
+    "propertystatus": "active gone",
+    "propertytype": "apartment house land_with_building commercial building",
+    "rentsegment": "small_apartment large_apartment house",
+    "rentalmode": "unfurnished furnished unknown",
+    "runstatus": "succeeded partial failed",
+    "salerestriction": (
+        "life_annuity bare_ownership deferred_sale managed_residence auction implausible_price"
+    ),
+}
+ENUMS = {
+    name: ENUM(*values.split(), name=name, create_type=False)
+    for name, values in ENUM_VALUES.items()
+}
 
 
 def upgrade() -> None:
+    for enum_type in ENUMS.values():
+        enum_type.create(op.get_bind())
     _create_properties()
     _create_listings()
     _create_market_tables()
     _create_job_tables()
-
-
-def downgrade() -> None:
-    for table_name in (
-        "job_schedules",
-        "ingestion_runs",
-        "tax_rates",
-        "rent_indicators",
-        "market_stats",
-        "sales",
-        "listings",
-        "properties",
-    ):
-        op.drop_table(table_name)
 
 
 def _build_attribute_columns() -> list[sa.Column[Any]]:
@@ -47,15 +50,15 @@ def _build_attribute_columns() -> list[sa.Column[Any]]:
         sa.Column("surface_m2", sa.Double),
         sa.Column("monthly_charges", sa.Double),
         sa.Column("property_tax", sa.Double),
-        sa.Column("type", ENUM, nullable=False),
-        sa.Column("energy_class", ENUM, nullable=False),
-        sa.Column("sale_restriction", ENUM),
+        sa.Column("type", ENUMS["propertytype"], nullable=False),
+        sa.Column("energy_class", ENUMS["energyclass"], nullable=False),
+        sa.Column("sale_restriction", ENUMS["salerestriction"]),
         sa.Column("city_code", sa.Text, nullable=False),
         sa.Column("rooms", sa.Integer),
         sa.Column("bedrooms", sa.Integer),
-        sa.Column("ghg_class", ENUM, nullable=False),
-        sa.Column("construction_period", ENUM, nullable=False),
-        sa.Column("rental_mode", ENUM, nullable=False),
+        sa.Column("ghg_class", ENUMS["energyclass"], nullable=False),
+        sa.Column("construction_period", ENUMS["constructionperiod"], nullable=False),
+        sa.Column("rental_mode", ENUMS["rentalmode"], nullable=False),
         sa.Column("first_seen_at", TIMESTAMP, nullable=False),
         sa.Column("last_seen_at", TIMESTAMP, nullable=False),
         sa.Column("photos", sa.ARRAY(sa.Text), nullable=False),
@@ -66,11 +69,12 @@ def _create_properties() -> None:
     op.create_table(
         "properties",
         sa.Column("id", sa.Uuid, primary_key=True),
-        sa.Column("status", ENUM, nullable=False),
+        sa.Column("status", ENUMS["propertystatus"], nullable=False),
         sa.Column("est_rent_monthly", sa.Double),
+        sa.Column("market_gap_pct", sa.Double),
+        *_build_attribute_columns(),
         sa.Column("market_median_price_m2", sa.Double),
         sa.Column("market_sample_count", sa.Integer),
-        *_build_attribute_columns(),
         sa.Column("market_period_from", sa.Date),
         sa.Column("market_period_to", sa.Date),
         sa.Column("estimated_fields", sa.ARRAY(sa.Text), nullable=False),
@@ -106,7 +110,7 @@ def _create_market_tables() -> None:
         "sales",
         sa.Column("id", sa.BigInteger, sa.Identity(), primary_key=True),
         sa.Column("city_code", sa.Text, nullable=False),
-        sa.Column("type", ENUM, nullable=False),
+        sa.Column("type", ENUMS["propertytype"], nullable=False),
         sa.Column("sold_on", sa.Date, nullable=False, index=True),
         sa.Column("price", sa.Double, nullable=False),
         sa.Column("surface_m2", sa.Double, nullable=False),
@@ -119,7 +123,7 @@ def _create_market_tables() -> None:
     op.create_table(
         "market_stats",
         sa.Column("city_code", sa.Text, primary_key=True),
-        sa.Column("type", ENUM, primary_key=True),
+        sa.Column("type", ENUMS["propertytype"], primary_key=True),
         sa.Column("median_price_m2", sa.Double, nullable=False),
         sa.Column("sample_count", sa.Integer, nullable=False),
         sa.Column("period_from", sa.Date, nullable=False),
@@ -128,7 +132,7 @@ def _create_market_tables() -> None:
     op.create_table(
         "rent_indicators",
         sa.Column("city_code", sa.Text, primary_key=True),
-        sa.Column("segment", ENUM, primary_key=True),
+        sa.Column("segment", ENUMS["rentsegment"], primary_key=True),
         sa.Column("rent_per_m2", sa.Double, nullable=False),
     )
     op.create_table(
@@ -144,7 +148,7 @@ def _create_job_tables() -> None:
         "ingestion_runs",
         sa.Column("id", sa.BigInteger, sa.Identity(), primary_key=True),
         sa.Column("source", sa.Text, nullable=False),
-        sa.Column("status", ENUM, nullable=False),
+        sa.Column("status", ENUMS["runstatus"], nullable=False),
         sa.Column("started_at", TIMESTAMP, nullable=False),
         sa.Column("finished_at", TIMESTAMP, nullable=False),
         sa.Column("read_count", sa.Integer, nullable=False),

@@ -1,0 +1,42 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const UNTRANSPILED_PACKAGES = [
+  'immer',
+  'react-redux',
+  'nativewind',
+  '@shopify/flash-list',
+  '@gorhom',
+  'supercluster',
+  'kdbush',
+];
+
+const [expoIgnorePattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/map-page'].filter(
+      require('node:fs').existsSync,
+    ),
+    testMatch: ['**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.tsx'],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/src/testing/emptyModule.ts',
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@assets/(.*)$': '<rootDir>/assets/$1',
+    },
+    transformIgnorePatterns: [
+      expoIgnorePattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
+      ...otherIgnorePatterns,
+    ],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createPlatformProject),
+  // The first test of a run pays for transforming React Native.
+  testTimeout: 60_000,
+};

@@ -1,4 +1,3 @@
-import nativewindPreset from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 
 import { radii, themeColors } from './src/theme/tokens';
@@ -8,7 +7,8 @@ const borderRadii = Object.entries(radii).map(([name, radius]) => [name, `${radi
 
 export default {
   content: { relative: true, files: ['./app/**/*.tsx', './src/**/*.tsx'] },
-  presets: [nativewindPreset],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset has no module types.
+  presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
     extend: {

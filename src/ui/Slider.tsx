@@ -1,9 +1,11 @@
 import NativeSlider from '@react-native-community/slider';
+import type { ImageURISource } from 'react-native';
 
 import { useTheme } from '@/theme';
 import darkThumb from '@assets/controls/slider-thumb-dark.png';
 import lightThumb from '@assets/controls/slider-thumb-light.png';
 
+// The library resolves bundled assets, but its type admits only URI sources.
 const THUMB_IMAGES = { light: lightThumb, dark: darkThumb };
 
 interface SliderProps {
@@ -35,7 +37,8 @@ export function Slider(props: SliderProps) {
       onValueChange={props.onChange}
       onSlidingComplete={props.onRelease}
       tapToSeek
-      thumbImage={THUMB_IMAGES[scheme]}
+      thumbImage={THUMB_IMAGES[scheme] as ImageURISource}
+      thumbSize={28}
       minimumTrackTintColor={colors.accent}
       maximumTrackTintColor={colors['border-strong']}
       style={{ height: 44, flexGrow: 0 }}

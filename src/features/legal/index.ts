@@ -1,0 +1,3 @@
+export { DATA_CREDITS } from './dataSources';
+export { DISCLAIMER_SUMMARY } from './disclaimer';
+export * from './LegalScreens';

@@ -1,0 +1,7 @@
+import type { IconName } from '@/ui';
+
+export interface LegalSection {
+  icon: IconName;
+  title: string;
+  paragraphs: string[];
+}

@@ -80,6 +80,8 @@ export const fixedColors = {
   welcomeField: '#FFFFFF12',
   welcomeFieldBorder: '#FFFFFF29',
   onGradientTint: '#FFFFFF2E',
+  placeholderSun: '#FDE9C4',
+  placeholderRidges: ['#7C5BD0', '#5B3BB0', '#3B2185'],
   income: '#16A34A',
   costs: ['#6D28D9', '#8B5CF6', '#A78BFA', '#C4B5FD', '#DDD6FE'],
   neutralLine: '#737373',
@@ -90,6 +92,7 @@ export const gradients = {
   brand: { colors: ['#7C3AED', '#4C1D95'] },
   highScore: { colors: ['#C026D3', '#6D28D9'] },
   lowScore: { colors: ['#6B7280', '#4B5563'] },
+  placeholderSky: { colors: ['#4C1D95', '#7C3AED', '#F0A8C8'], locations: [0, 0.36, 0.62] },
   scoreBar: { colors: ['#8B5CF6', '#6D28D9'] },
   cardPhoto: { colors: ['#00000000', '#0000005C', '#000000C7'], locations: [0.5, 0.72, 1] },
   heroPhoto: {

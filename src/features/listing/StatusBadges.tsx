@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+
+import type { Property } from '@/api';
+import { findPriceCut, type PriceCut } from '@/finance';
+import { formatSignedPercent } from '@/lib/format';
+import { Badge, type BadgeProps } from '@/ui';
+
+/** The badges that lie over a photo. */
+export function StatusBadges({ property }: { property: Property }) {
+  const priceCut = findPriceCut(property.previousPrice, property.price);
+  return (
+    <View className="shrink flex-row flex-wrap gap-2">
+      {property.underOffer && <Badge label="Under offer" icon="time-outline" tone="photo" />}
+      {priceCut && <PriceCutBadge priceCut={priceCut} tone="photo" />}
+      {property.isTenanted && <Badge label="Tenanted" icon="key-outline" tone="photo" />}
+    </View>
+  );
+}
+
+type PriceCutBadgeProps = { priceCut: PriceCut } & Pick<BadgeProps, 'tone' | 'size'>;
+
+export function PriceCutBadge({ priceCut, ...appearance }: PriceCutBadgeProps) {
+  // A cut that would round to 0 % shows no figure.
+  const change = priceCut.changePct <= -1 ? ` ${formatSignedPercent(priceCut.changePct)}` : '';
+  return <Badge label={`Price cut${change}`} icon="pricetag-outline" {...appearance} />;
+}

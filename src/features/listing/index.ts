@@ -1,0 +1,10 @@
+export { getIndicators, type Indicator, RENOVATION_INDICATOR } from './indicators';
+export { MARKET_POSITIONS, MarketGapBadge } from './MarketGapBadge';
+export { openDetail } from './openDetail';
+export { PROPERTY_TYPE_ICONS } from './PhotoPlaceholder';
+export { PropertyPhoto } from './PropertyPhoto';
+export { PropertyRow } from './PropertyRow';
+export { RatingLabel } from './RatingLabel';
+export { ScoreBadge } from './ScoreBadge';
+export { PriceCutBadge, StatusBadges } from './StatusBadges';
+export * from './wording';

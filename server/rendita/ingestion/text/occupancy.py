@@ -1,0 +1,93 @@
+"""Rules for tenants and furniture."""
+
+from rendita.enums import RentalMode
+from rendita.ingestion.text.phrases import ADVERB, Phrase
+
+_SOLD = r"(?:vendu|cede|livre|propose)e?s?"
+_LET = r"louee?s?"
+_SEASONAL = (
+    r"(?:(?!annee|\bbail\b)[^,]){0,30}"
+    r"\b(?:saison|airbnb|semaine|nuitee|courte duree|l'ete|en ete|estival|vacanc|touris)"
+)
+
+_SOLD_TENANTED = Phrase(
+    ("loue", "occupe", "locataire"),
+    rf"(?:{_SOLD}|vente) (?:{ADVERB} |meublee?s? (?:et )?)?"
+    rf"(?:{_LET}|occupee?s?|avec (?:(?:un|une|son|sa|ses|le|des) )?locataires?)",
+    not_before=r" par (?:le|la|les|son|ses) (?:proprietaire|vendeu)",
+)
+_SOLD_VACANT = Phrase(
+    ("libre", "libere"),
+    rf"{_SOLD} (?:{ADVERB} |vide et )?libres?|sera (?:libre|libere)e?s?"
+    r"|lib(?:re|ere)e?s? (?:a la (?:vente|signature)|a l'acte|le jour de|de toute? (?:occup|loca)"
+    r"[a-z]{2,6})",
+)
+_TENANCY_PHRASES = (
+    Phrase(
+        ("loue",),
+        _LET,
+        not_after=r"\b(?:se|je|on|qui|sera|seront|etre|ete|facilement|rapidement|vite)"
+        rf" (?:{ADVERB} )?$"
+        r"|(?<!avec )(?<!et )(?<!\+ )(?<!avec un )\b(?:garage|parking|box|cave|emplacement)s?"
+        rf" (?:(?:est|sont|{ADVERB}) ){{0,2}}$",
+        not_before=rf"{_SEASONAL}| (?:auparavant|precedemment|par le passe|facilement)",
+    ),
+    Phrase(
+        ("locataire", "bail", "baux", "loyer", "location"),
+        r"locataires? (?:[a-z]{2,14},? ){0,3}(?:en place|dans les lieux)|locataires? actuel(?:le)?s?"
+        r"|occupee?s? (?:actuellement )?par (?:un|une|des|le|la|son) (?:meme )?locataires?"
+        r"|(?:bail|baux) (?:(?!fin|pas|non )[a-z\d'/]{1,14} ){0,4}(?:en cours|en place|jusqu'(?:au|en|a))"
+        r"|sous (?:contrat de )?bail|loyers? (?:mensuel |annuel )?actuels?"
+        r"|actuellement en location",
+        not_before=rf"{_SEASONAL}|(?: [a-z']{{1,10}}){{0,2}} (?:parti|quitte|libere)",
+    ),
+)
+
+_FURNISHED = r"meublee?s?"
+_DWELLING = r"(?:studios?|studette|appartements?|appart|[tf]\d|maison|villa|logements?|duplex|bien)"
+_FURNISHED_PHRASES = (
+    Phrase(
+        ("meuble", "mobilier"),
+        rf"(?:{_SOLD}|{_LET}|occupee?s?|bail|{_DWELLING}|actuellement en location)"
+        rf" (?:(?:{ADVERB}|est|en|vendue?|libre|equipee?|renovee?|et),? ){{0,3}}{_FURNISHED}"
+        rf"|{_SOLD} avec (?:tout |tous |l'ensemble d[ue] )?(?:le |les |son |ses )?(?:meubles|mobilier)"
+        r"|(?:meubles|mobilier) (?:est |sont )?(?:inclus|compris)"
+        rf"|{_LET} (?:[a-z\d/]{{1,10}} ){{1,6}}en meublee?",
+        not_after=r"\b(?:ideale?|parfaite?|transformer|projet|creer|faire) [^,:-]{0,25}$",
+    ),
+    # Without a subject the word describes the dwelling, unless the context is a room, a piece of
+    # furniture or a letting strategy.
+    Phrase(
+        ("meuble",),
+        r"meublee?",
+        not_after=r"\b(?:cuisine|kitchenette|salle|sdb|sde|terrasse|veranda|cellier|buanderie|wc"
+        r"|douche|baignoire|dressing|entree|chambre|sejour|salon|location|louer|loueur|locatif"
+        rf"|loyer|lmnp|ideale?)s?\b(?:(?!\b{_DWELLING}\b).){{0,60}}$"
+        r"|\b(?:un|le|du|de|en|au|ce|son|avec|grand|petit|beau|semi|partiellement|ou) $"
+        r"|\b(?:possibilite|peut|pourr[a-z]{1,5})\b[^,]{0,50}$",
+        not_before=r" (?:de|d'|sous|vasque|double|tv|haut|bas|sur mesure|lavabo|evier|a chauss)",
+    ),
+)
+_UNFURNISHED = Phrase(
+    ("vide", " nu", "meuble", "mobilier"),
+    rf"(?:{_SOLD}|{_LET}|bail|actuellement en location) (?:en |de location |d'habitation )?"
+    r"(?:vides?|nue?s?(?! pro)|sans (?:les |le )?(?:meubles|mobilier))"
+    rf"|(?:non|pas) {_FURNISHED}|(?:meubles|mobilier) (?:non|n'est pas|ne sont pas) (?:inclus|compris)",
+    not_after=r"\b(?:cuisine|kitchenette|ideale?|ou)\b[^,]{0,25}$",
+)
+
+
+def is_tenanted(text: str) -> bool:
+    """Return whether the buyer takes over a tenant; a holiday let has none."""
+    if _SOLD_TENANTED.is_asserted(text):
+        return True
+    has_tenant = any(phrase.is_asserted(text) for phrase in _TENANCY_PHRASES)
+    return has_tenant and not _SOLD_VACANT.is_asserted(text)
+
+
+def extract_rental_mode(text: str) -> RentalMode:
+    if any(phrase.is_asserted(text) for phrase in _FURNISHED_PHRASES):
+        return RentalMode.FURNISHED
+    if _UNFURNISHED.is_asserted(text) or _FURNISHED_PHRASES[0].is_denied(text):
+        return RentalMode.UNFURNISHED
+    return RentalMode.UNKNOWN

@@ -1,0 +1,59 @@
+"""Reduction of listing text to the plain form that the extraction rules are written for."""
+
+import html
+import re
+import unicodedata
+from collections.abc import Iterator
+
+_BLOCK_TAG = re.compile(r"</?(?:br|p|div|li|ul|tr|h[1-6])\b[^<>]{0,200}>")
+_INLINE_TAG = re.compile(r"</?[a-z][^<>]{0,200}>")
+# Symbols that carry meaning and would be lost in the conversion to ASCII.
+_ASCII_EQUIVALENTS = {
+    "€": " eur ",
+    "\N{RIGHT SINGLE QUOTATION MARK}": "'",
+    "\N{EN DASH}": " - ",
+    "\N{EM DASH}": " - ",
+    "•": "\n",
+    "œ": "oe",
+    "\r": "\n",
+    "\t": " ",
+    "*": " ",
+}
+_HYPHEN_IN_WORD = re.compile(r"-(?<=[a-z]-)(?=[a-z])")
+_ABBREVIATION_PERIOD = re.compile(
+    r"\.(?:(?<=\benv\.)|(?<=\bapprox\.)|(?<=\bcopro\.)|(?<=\bfonc\.)|(?<=\bmens\.)|(?<=\btrim\.))"
+)
+_SENTENCE_END = re.compile(r"[.!?;|](?!(?<=\d\.)\d)")
+_REPEATED_SPACES = re.compile(r"  +")
+_VALUE_ON_NEXT_LINE = re.compile(r": ?\n[ \n]{0,4}(?=\d)")
+
+
+def convert_to_ascii(text: str) -> str:
+    """Remove accents, and drop the characters that have no ASCII form."""
+    return unicodedata.normalize("NFKD", text).encode("ascii", "ignore").decode()
+
+
+def simplify_text(text: str) -> str:
+    """Return `text` in lower-case ASCII without HTML, with one sentence on each line.
+
+    Tags are removed by pattern because an HTML parser would cost more than all the rules
+    together, and the result is never stored or displayed.
+    """
+    text = html.unescape(text).lower()
+    text = _INLINE_TAG.sub(" ", _BLOCK_TAG.sub("\n", text))
+    for symbol, equivalent in _ASCII_EQUIVALENTS.items():
+        text = text.replace(symbol, equivalent)
+    text = _HYPHEN_IN_WORD.sub(" ", convert_to_ascii(text))
+    text = _SENTENCE_END.sub("\n", _ABBREVIATION_PERIOD.sub(" ", text))
+    return _VALUE_ON_NEXT_LINE.sub(": ", _REPEATED_SPACES.sub(" ", text))
+
+
+def find_sentence_spans(text: str, keyword: str) -> Iterator[tuple[int, int]]:
+    """Yield the start and end index of each line of `text` that contains `keyword`."""
+    end = 0
+    while (keyword_index := text.find(keyword, end)) != -1:
+        start = text.rfind("\n", 0, keyword_index) + 1
+        end = text.find("\n", keyword_index)
+        if end == -1:
+            end = len(text)
+        yield start, end

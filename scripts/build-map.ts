@@ -1,9 +1,9 @@
 /** Builds `map-page/` into one self-contained HTML document, exported as a string module. */
+import { build, type OutputFile } from 'esbuild';
 import { createHash } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { build, type OutputFile } from 'esbuild';
 
 import { buildFontFaces } from './map/buildFontFaces';
 import { readMapData } from './map/readMapData';

@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-
 import subsetFont from 'subset-font';
 
 const FACES = [

@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
 
 import { encode } from '@googlemaps/polyline-codec';
 import { parse } from 'csv-parse/sync';
 import type { FeatureCollection, MultiLineString, MultiPolygon, Polygon } from 'geojson';
+import { readFile } from 'node:fs/promises';
 
 import {
   COORDINATE_PRECISION,

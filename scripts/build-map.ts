@@ -4,7 +4,6 @@ import { createHash } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-
 import { buildFontFaces } from './map/buildFontFaces';
 import { readMapData } from './map/readMapData';
 

@@ -16,12 +16,13 @@ _PERIOD = re.compile(
     r"|(?P<yearly>an|(?<=/)ans|annees?|annuel[a-z]{0,6}))\b"
 )
 _PERIOD_PREFIX = re.compile(
-    r"(?: ?(?:[/(,]|l'|(?:par|environ|env|ttc|en moyenne|seulement|a|le|au|tous les|chaque)\b)){0,4} ?"
+    r"(?: ?(?:\((?![^()]{0,5}(?:an|mois|mens|trim))[^()\d]{1,40}\)|[/(,]|l'"
+    r"|(?:par|environ|env|ttc|en moyenne|seulement|a|le|au|tous les|chaque)\b)){0,4} ?"
 )
 
 _NUMBER = (
-    r"(?<![\d/])(?<!\d[.,])(?P<integer>\d{1,3}(?:[ .,]\d{3})(?!\d)|\d{1,6})"
-    r"(?:[.,](?P<fraction>\d{1,2}))?(?![\d]|[ .,]\d{3}\b)"
+    r"(?<![\d/])(?<!\d[.,])(?P<integer>\d{1,3}[ .,]\d{3}|\d{1,6})"
+    r"(?:[.,](?P<fraction>\d{1,2}))?(?!\d|[ .,]\d{3}\b)"
 )
 _CURRENCY = r"(?P<currency> ?(?:euros?|eur|e)\b)"
 _YEAR = r"20[12]\d(?:[/-]20[12]\d)?\b(?![.,]\d| ?(?:euros?|eur|e)\b| ?(?:/|par) ?an)"
@@ -34,8 +35,9 @@ _AMOUNT_AFTER_LABEL = re.compile(
     rf"{_NUMBER}{_CURRENCY}?+(?! ?(?:%|m2|ans\b|lots|de (?:charges|taxe|loyer|foncier)))"
 )
 _AMOUNT_BEFORE_LABEL = re.compile(
-    rf"{_NUMBER}{_CURRENCY}?(?P<gap>(?: ?/ ?| par | )(?:[a-z]{{2,13}} ){{0,2}}?)(?:de|d'|pour la) ?$"
+    rf"{_NUMBER}{_CURRENCY}?(?P<gap>(?: ?/ ?| par | )(?:[a-z]{{2,13}} ){{0,2}}?)(?:de|d') ?$"
 )
+_INTRODUCTION = re.compile(r"\b(?:montant|budget|cout|total|estimation)[a-z' ]{1,45}$")
 _SHORT_GAP = re.compile(r"(?:[a-z' ]|20\d\d){0,35}[ :=]{1,3}")
 
 _PROPERTY_TAX = Phrase(
@@ -45,7 +47,7 @@ _PROPERTY_TAX = Phrase(
 )
 _CHARGES = Phrase(
     ("charge", "quote part", "frais de copro"),
-    r"charges|charge(?= (?:de copro|annuel|mensuel|trimestriel))|quote part|frais de copro(?:priete)?",
+    r"charges|charge(?= (?:de copro|annuel|mensuel|trimestr))|quote part|frais de copro[a-z]{0,6}",
     not_after=r"\b(?:hors|honoraires?|a la|aux) $",
     not_before=r" (?:comprises|incluses|locati|locataire|recuperables|en sus|deductibles"
     r"|d'electricite|d'eau|de chauffage|et (?:la |de )?taxe)",
@@ -56,7 +58,7 @@ _NO_CHARGES = Phrase(
     not_after=r"\b(?:loyer|loue|presque|quasi)",
     not_before=r" (?!de copro|ni |et |a prevoir|a payer|car |mensuelle|annuelle)[a-z]",
 )
-_TENANCY = re.compile(r"\b(?:loyers?|louee?s?|bail|locataires?|hors charges|hc)\b")
+_TENANCY = re.compile(r"\b(?:loyers?|louee?s?|bail|locataires?|hors charges|hc|provisions?)\b")
 _OWNERSHIP = re.compile(r"[^\d]{0,25}(?:copro|annuel|trimestr)")
 
 
@@ -83,7 +85,7 @@ def extract_annual_charges(text: str) -> float | None:
         amount = _read_amount(mention)
         if amount is None:
             continue
-        payments_per_year = amount.payments_per_year or _find_period(mention.before[-35:])
+        payments_per_year = amount.payments_per_year or _find_leading_period(mention)
         if payments_per_year and _is_plausible(amount.euros * payments_per_year):
             return amount.euros * payments_per_year
     return 0 if _NO_CHARGES.is_asserted(text) else None
@@ -106,6 +108,12 @@ def _read_amount(label: Mention) -> _Amount | None:
 def _match_period(text: str) -> int | None:
     prefix = _PERIOD_PREFIX.match(text)
     return _count_payments(_PERIOD.match(text, prefix.end() if prefix else 0))
+
+
+def _find_leading_period(label: Mention) -> int | None:
+    """Read the period of "montant annuel des charges", but not that of a preceding amount."""
+    introduction = _INTRODUCTION.search(label.before)
+    return _find_period(introduction.group()) if introduction else None
 
 
 def _find_period(text: str) -> int | None:

@@ -34,45 +34,46 @@ _TENANCY_PHRASES = (
     ),
     Phrase(
         ("locataire", "bail", "baux", "loyer", "location"),
-        r"locataires? (?:[a-z]{2,14},? ){0,3}(?:en place|dans les lieux)|locataires? actuel(?:le)?s?"
+        r"locataires? (?:(?:[a-z]{2,14},? ){0,3}(?:en place|dans les lieux)|actuel(?:le)?s?)"
         r"|occupee?s? (?:actuellement )?par (?:un|une|des|le|la|son) (?:meme )?locataires?"
-        r"|(?:bail|baux) (?:(?!fin|pas|non )[a-z\d'/]{1,14} ){0,4}(?:en cours|en place|jusqu'(?:au|en|a))"
+        r"|(?:bail|baux) (?:(?!fin|pas|non )[a-z\d'/]{1,14} ){0,4}"
+        r"(?:en cours|en place|jusqu'(?:au|en|a))"
         r"|sous (?:contrat de )?bail|loyers? (?:mensuel |annuel )?actuels?"
         r"|actuellement en location",
+        not_after=r"\b(?:ancien(?:ne)?|futur)s? $",
         not_before=rf"{_SEASONAL}|(?: [a-z']{{1,10}}){{0,2}} (?:parti|quitte|libere)",
     ),
 )
 
 _FURNISHED = r"meublee?s?"
-_DWELLING = r"(?:studios?|studette|appartements?|appart|[tf]\d|maison|villa|logements?|duplex|bien)"
-_FURNISHED_PHRASES = (
-    Phrase(
-        ("meuble", "mobilier"),
-        rf"(?:{_SOLD}|{_LET}|occupee?s?|bail|{_DWELLING}|actuellement en location)"
-        rf" (?:(?:{ADVERB}|est|en|vendue?|libre|equipee?|renovee?|et),? ){{0,3}}{_FURNISHED}"
-        rf"|{_SOLD} avec (?:tout |tous |l'ensemble d[ue] )?(?:le |les |son |ses )?(?:meubles|mobilier)"
-        r"|(?:meubles|mobilier) (?:est |sont )?(?:inclus|compris)"
-        rf"|{_LET} (?:[a-z\d/]{{1,10}} ){{1,6}}en meublee?",
-        not_after=r"\b(?:ideale?|parfaite?|transformer|projet|creer|faire) [^,:-]{0,25}$",
-    ),
-    # Without a subject the word describes the dwelling, unless the context is a room, a piece of
-    # furniture or a letting strategy.
-    Phrase(
-        ("meuble",),
-        r"meublee?",
-        not_after=r"\b(?:cuisine|kitchenette|salle|sdb|sde|terrasse|veranda|cellier|buanderie|wc"
-        r"|douche|baignoire|dressing|entree|chambre|sejour|salon|location|louer|loueur|locatif"
-        rf"|loyer|lmnp|ideale?)s?\b(?:(?!\b{_DWELLING}\b).){{0,60}}$"
-        r"|\b(?:un|le|du|de|en|au|ce|son|avec|grand|petit|beau|semi|partiellement|ou) $"
-        r"|\b(?:possibilite|peut|pourr[a-z]{1,5})\b[^,]{0,50}$",
-        not_before=r" (?:de|d'|sous|vasque|double|tv|haut|bas|sur mesure|lavabo|evier|a chauss)",
-    ),
+_FURNITURE = r"(?:meubles|mobilier)"
+_DWELLING = r"(?:studios?|studette|appartements?|appart|[tf]\d|maison|villa|logements?|duplex)"
+_EXPLICITLY_FURNISHED = Phrase(
+    ("meuble", "mobilier"),
+    rf"(?:{_SOLD}|{_LET}|occupee?s?|bail|{_DWELLING}|(?:le|ce) bien|actuellement en location)"
+    rf" (?:(?:{ADVERB}|est|en|vendue?|libre|equipee?|renovee?|et),? ){{0,3}}{_FURNISHED}"
+    rf"|{_SOLD} avec (?:tout |tous |l'ensemble d[ue] )?(?:le |les |son |ses )?{_FURNITURE}"
+    rf"|{_FURNITURE} (?:est |sont )?(?:inclus|compris)"
+    rf"|{_LET} (?:[a-z\d/]{{1,10}} ){{1,6}}en meublee?",
+    not_after=r"\b(?:ideale?|parfaite?|transformer|projet|creer|faire) [^,:-]{0,25}$",
+)
+# Without a subject the word describes the dwelling, unless the context is a room, a piece of
+# furniture or a letting strategy.
+_IMPLICITLY_FURNISHED = Phrase(
+    ("meuble",),
+    r"meublee?",
+    not_after=r"\b(?:cuisine|kitchenette|salle|sdb|sde|terrasse|veranda|cellier|buanderie|wc"
+    r"|douche|baignoire|dressing|entree|chambre|sejour|salon|location|louer|loueur|locatif"
+    rf"|loyer|lmnp|ideale?)s?\b(?:(?!\b{_DWELLING}\b).){{0,60}}$"
+    r"|\b(?:un|le|du|de|en|au|ce|son|avec|grand|petit|beau|semi|partiellement|ou) $"
+    r"|\b(?:possibilite|peut|pourr[a-z]{1,5})\b[^,]{0,50}$",
+    not_before=r" (?:de|d'|sous|vasque|double|tv|haut|bas|sur mesure|lavabo|evier|a chauss)",
 )
 _UNFURNISHED = Phrase(
     ("vide", " nu", "meuble", "mobilier"),
     rf"(?:{_SOLD}|{_LET}|bail|actuellement en location) (?:en |de location |d'habitation )?"
-    r"(?:vides?|nue?s?(?! pro)|sans (?:les |le )?(?:meubles|mobilier))"
-    rf"|(?:non|pas) {_FURNISHED}|(?:meubles|mobilier) (?:non|n'est pas|ne sont pas) (?:inclus|compris)",
+    rf"(?:vides?|nue?s?(?! pro)|sans (?:les |le )?{_FURNITURE})"
+    rf"|(?:non|pas) {_FURNISHED}|{_FURNITURE} (?:non|n'est pas|ne sont pas) (?:inclus|compris)",
     not_after=r"\b(?:cuisine|kitchenette|ideale?|ou)\b[^,]{0,25}$",
 )
 
@@ -86,8 +87,8 @@ def is_tenanted(text: str) -> bool:
 
 
 def extract_rental_mode(text: str) -> RentalMode:
-    if any(phrase.is_asserted(text) for phrase in _FURNISHED_PHRASES):
+    if _EXPLICITLY_FURNISHED.is_asserted(text) or _IMPLICITLY_FURNISHED.is_asserted(text):
         return RentalMode.FURNISHED
-    if _UNFURNISHED.is_asserted(text) or _FURNISHED_PHRASES[0].is_denied(text):
+    if _UNFURNISHED.is_asserted(text) or _EXPLICITLY_FURNISHED.is_denied(text):
         return RentalMode.UNFURNISHED
     return RentalMode.UNKNOWN

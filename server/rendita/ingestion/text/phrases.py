@@ -28,8 +28,8 @@ _NEGATION = re.compile(
 )
 _HYPOTHESIS_OR_PAST = re.compile(
     r"\b(?:possibilites?|possible|peut|peuvent|pourr[a-z]{1,5}|pouvant|pouvez|susceptibles?"
-    r"|eventuel[a-z]{0,6}|potentiellement|option|serai(?:en)?t|si|une fois|en cas|apres|avant"
-    r"|ancien(?:ne)?(?= bail| resid| loc| loyer)|anciennement|precedemment|auparavant|autrefois"
+    r"|eventuel[a-z]{0,6}|potentiellement|option|serai(?:en)?t|si|une fois|en cas|apres|ne soit"
+    r"|avant|anciennement|precedemment|auparavant|autrefois"
     r"|etai(?:en)?t|(?:a|ont) (?:[a-z]{3,9} )?ete(?= loue| occupe))"
     rf" (?:: )?{_LINKING_WORDS}{{0,5}}(?:lou(?:er|ee?s?) [^,]{{0,60}})?$"
 )

@@ -15,7 +15,7 @@ _UNDER_OFFER = Phrase(
 # Agencies list these kinds of sale among their services in the footer of ordinary listings.
 _AGENCY_SERVICES = (
     r"\b(?:specialis[a-z]{1,4}|experte?s?|expertise|leader|conseill[a-z]{1,4}|nos (?:autres )?"
-    r"(?:biens|annonces|offres|services))\b(?:(?!propose|presente)[^:]){0,50}$"
+    r"(?:biens|annonces|offres|services))\b(?:(?!propos|present)[^:]){0,50}$"
     r"|\b(?:location|gestion|syndic|transaction|estimation)s? ?(?:[,/-]|et) ?$"
 )
 _RESTRICTION_PHRASES = {
@@ -27,7 +27,8 @@ _RESTRICTION_PHRASES = {
     ),
     SaleRestriction.BARE_OWNERSHIP: Phrase(
         ("nue pro", "nu pro", "usufruit", "demembre"),
-        r"nue? propriete|nue pro|(?:reserve|conserve|conservant|garde)(?:nt|ra)? (?:d'|l'|son )usufruit"
+        r"nue? propriete|nue pro"
+        r"|(?:reserve|conserve|conservant|garde)(?:nt|ra)? (?:d'|l'|son )usufruit"
         r"|usufruit (?:temporaire|reserve|conserve|locatif)|demembrement",
         not_after=_AGENCY_SERVICES,
     ),
@@ -49,13 +50,13 @@ _MANAGED_RESIDENCE = Phrase(
     r"residences? (?:(?:de|pour|avec) )?(?:services?|tourisme|etudiante?s?|seniors?|hoteliere"
     r"|d'affaires|medicalisee|geree(?! (?:par|en) (?:un |le )?(?:syndic|copro|benevol)))"
     r"|ehpad|censi bouvard|lmnp gere|appart'? ?hotel",
-    not_after=r"\b(?:ideale?|parfaite?)(?: pour| en)? (?:une? )?$",
+    not_after=r"\b(?:ideale?|parfaite?)(?: pour| en)? (?:une? )?$|\b(?:ancien(?:ne)?|ex) $",
 )
 _COMMERCIAL_LEASE = Phrase(
     ("bail commercial", "baux commerciaux"),
     r"bail commercial|baux commerciaux",
     not_after=r"\b(?:local|locaux|murs|boutique|commerce|bureaux|restaurant)\b"
-    r"|\b(?:sortie? d[ue]|fin du) $",
+    r"|\b(?:sortie? d[ue]|fin du|ancien) $",
 )
 
 

@@ -5,10 +5,12 @@ import re
 import unicodedata
 from collections.abc import Iterator
 
+# Bounded, because html.unescape raises on a reference with thousands of digits.
+_CHARACTER_REFERENCE = re.compile(r"&#?\w{1,10};")
 _BLOCK_TAG = re.compile(r"</?(?:br|p|div|li|ul|tr|h[1-6])\b[^<>]{0,200}>")
 _INLINE_TAG = re.compile(r"</?[a-z][^<>]{0,200}>")
-# Symbols that carry meaning and would be lost in the conversion to ASCII.
-_ASCII_EQUIVALENTS = {
+# Applied before the conversion to ASCII, which would drop most of these symbols.
+_REPLACEMENTS = {
     "€": " eur ",
     "\N{RIGHT SINGLE QUOTATION MARK}": "'",
     "\N{EN DASH}": " - ",
@@ -18,6 +20,7 @@ _ASCII_EQUIVALENTS = {
     "\r": "\n",
     "\t": " ",
     "*": " ",
+    "t.f.": "tf",
 }
 _HYPHEN_IN_WORD = re.compile(r"-(?<=[a-z]-)(?=[a-z])")
 _ABBREVIATION_PERIOD = re.compile(
@@ -39,10 +42,10 @@ def simplify_text(text: str) -> str:
     Tags are removed by pattern because an HTML parser would cost more than all the rules
     together, and the result is never stored or displayed.
     """
-    text = html.unescape(text).lower()
+    text = _CHARACTER_REFERENCE.sub(lambda match: html.unescape(match.group()), text).lower()
     text = _INLINE_TAG.sub(" ", _BLOCK_TAG.sub("\n", text))
-    for symbol, equivalent in _ASCII_EQUIVALENTS.items():
-        text = text.replace(symbol, equivalent)
+    for symbol, replacement in _REPLACEMENTS.items():
+        text = text.replace(symbol, replacement)
     text = _HYPHEN_IN_WORD.sub(" ", convert_to_ascii(text))
     text = _SENTENCE_END.sub("\n", _ABBREVIATION_PERIOD.sub(" ", text))
     return _VALUE_ON_NEXT_LINE.sub(": ", _REPEATED_SPACES.sub(" ", text))

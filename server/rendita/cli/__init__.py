@@ -2,7 +2,7 @@
 
 import typer
 
-from rendita.cli import server
+from rendita.cli import ingestion, server
 
 # Tracebacks stay plain: the rich ones can print local variables, which include secrets.
 app = typer.Typer(
@@ -12,3 +12,4 @@ app = typer.Typer(
     pretty_exceptions_enable=False,
 )
 app.add_typer(server.app)
+app.add_typer(ingestion.app)

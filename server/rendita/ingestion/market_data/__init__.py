@@ -1,0 +1,1 @@
+"""Imports the open data that estimates and market comparisons rest on."""

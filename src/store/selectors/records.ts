@@ -1,0 +1,57 @@
+import {
+  DEFAULT_AREA,
+  DEFAULT_PROFILE,
+  type DecisionValue,
+  type FinancingProfile,
+  type Scenario,
+  type SearchArea,
+  type Theme,
+} from '@/api';
+
+import { ACCOUNT_SUBJECT, getRecordKey, type RecordKind, type SyncedRecord } from '../records';
+import type { RootState } from '../rootReducer';
+
+/** The record as the user sees it: their unsent edit, or else the server's. */
+export function selectRecord<Kind extends RecordKind>(
+  state: Pick<RootState, 'queue' | 'confirmed'>,
+  kind: Kind,
+  subjectId = ACCOUNT_SUBJECT,
+): SyncedRecord<Kind> | undefined {
+  const key = getRecordKey({ kind, subjectId });
+  return (state.queue[key] ?? state.confirmed[key]) as SyncedRecord<Kind> | undefined;
+}
+
+export const selectProfile = (state: RootState): FinancingProfile =>
+  selectRecord(state, 'profile')?.values ?? DEFAULT_PROFILE;
+
+export const selectArea = (state: RootState): SearchArea =>
+  selectRecord(state, 'area')?.values ?? DEFAULT_AREA;
+
+export const selectTheme = (state: RootState): Theme =>
+  selectRecord(state, 'theme')?.values.theme ?? 'system';
+
+export const selectIsOnboarded = (state: RootState): boolean =>
+  selectRecord(state, 'onboarding') !== undefined;
+
+export const selectDecisionValue = (state: RootState, propertyId: string): DecisionValue =>
+  selectRecord(state, 'decision', propertyId)?.values.value ?? 'none';
+
+/** Null unless the scenario overrides a figure. */
+export function selectScenario(
+  state: Pick<RootState, 'queue' | 'confirmed'>,
+  propertyId: string,
+): Scenario | null {
+  const scenario = selectRecord(state, 'scenario', propertyId)?.values;
+  return scenario && Object.values(scenario).some((value) => value !== null) ? scenario : null;
+}
+
+export const selectNote = (state: RootState, propertyId: string): string =>
+  selectRecord(state, 'note', propertyId)?.values.text ?? '';
+
+export const selectPendingCount = (state: RootState): number => Object.keys(state.queue).length;
+
+/** Whether the decision on the property has not reached the server yet. */
+export const selectIsDecisionPending = (
+  state: Pick<RootState, 'queue'>,
+  propertyId: string,
+): boolean => getRecordKey({ kind: 'decision', subjectId: propertyId }) in state.queue;

@@ -1,0 +1,27 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { editsSettled } from '../actions';
+
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState: {
+    isOnline: true,
+    /** Increases each time that the user asks for a retry, which the sync engine observes. */
+    retryCount: 0,
+    rejectedEditCount: 0,
+  },
+  reducers: {
+    onlineChanged(connection, { payload }: PayloadAction<boolean>) {
+      connection.isOnline = payload;
+    },
+    retryRequested(connection) {
+      connection.retryCount += 1;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(editsSettled, (connection, { payload }) => {
+      connection.rejectedEditCount += payload.rejected.length;
+    }),
+});
+
+export const { onlineChanged, retryRequested } = connectionSlice.actions;

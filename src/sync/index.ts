@@ -1,0 +1,10 @@
+/**
+ * Everything that talks to the server. A thunk that returns a promise rejects with an `ApiError`;
+ * show it with `getErrorMessage`. docs/sync.md explains the design.
+ */
+export { callApi } from './callApi';
+export { type Query, useApiQuery } from './hooks/useApiQuery';
+export { useComparableSales, useProperty } from './hooks/useCachedQuery';
+export { refreshLists, retrySync } from './refresh';
+export { type AppRuntime, createAppRuntime } from './runtime';
+export { createAccount, deleteAccount, signIn, signInWithIdToken, signOut } from './session';

@@ -10,7 +10,8 @@ from sqlalchemy import Connection, make_url, text
 from rendita.database import create_database_engine
 from rendita.migrations import upgrade_schema
 
-DEFAULT_DATABASE_URL = "postgresql://localhost/rendita_dev"
+# Without a host, libpq uses the Unix socket, which needs no password on a new cluster.
+DEFAULT_DATABASE_URL = "postgresql:///rendita_dev"
 
 
 def get_database_url() -> str:
@@ -19,17 +20,22 @@ def get_database_url() -> str:
 
 def prepare_database(database_url: str) -> None:
     """Create the database of `database_url` if it is missing, then migrate it."""
-    name = make_url(database_url).database or ""
     with _connect_to_server(database_url) as connection:
         lookup = text("SELECT 1 FROM pg_database WHERE datname = :name")
-        if connection.scalar(lookup, {"name": name}) is None:
-            quoted_name = connection.dialect.identifier_preparer.quote(name)
+        if connection.scalar(lookup, {"name": make_url(database_url).database}) is None:
+            quoted_name = _quote_database_name(connection, database_url)
             connection.execute(
                 text(f"CREATE DATABASE {quoted_name} ENCODING 'UTF8' TEMPLATE template0")
             )
     engine = create_database_engine(database_url)
     upgrade_schema(engine)
     engine.dispose()
+
+
+def drop_database(database_url: str) -> None:
+    with _connect_to_server(database_url) as connection:
+        quoted_name = _quote_database_name(connection, database_url)
+        connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)"))
 
 
 @contextmanager
@@ -41,8 +47,11 @@ def create_temporary_database() -> Iterator[str]:
         prepare_database(database_url)
         yield database_url
     finally:
-        with _connect_to_server(database_url) as connection:
-            connection.execute(text(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)"))
+        drop_database(database_url)
+
+
+def _quote_database_name(connection: Connection, database_url: str) -> str:
+    return connection.dialect.identifier_preparer.quote(make_url(database_url).database or "")
 
 
 def _replace_database_name(database_url: str, name: str) -> str:

@@ -1,7 +1,16 @@
+from typing import Any
+
 from sqlalchemy import Engine, create_engine, make_url
 
-CONNECT_TIMEOUT_SECONDS = 3
+# Keepalives notice within a minute that the database's host has vanished.
+CONNECTION_OPTIONS: dict[str, Any] = {
+    "connect_timeout": 3,
+    "keepalives_idle": 30,
+    "keepalives_interval": 10,
+    "keepalives_count": 3,
+}
 POOL_SIZE = 10
+POOL_OVERFLOW = 2
 POOL_TIMEOUT_SECONDS = 5
 
 
@@ -10,10 +19,10 @@ def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=POOL_SIZE,
-        max_overflow=0,
+        max_overflow=POOL_OVERFLOW,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
         # Bound values include email addresses and hashes, which must not reach a log.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args=CONNECTION_OPTIONS,
     )

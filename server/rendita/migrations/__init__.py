@@ -2,12 +2,15 @@
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import Engine
+from sqlalchemy import Connection, Engine
+
+
+def create_alembic_config(connection: Connection) -> Config:
+    config = Config(attributes={"connection": connection})
+    config.set_main_option("script_location", "rendita:migrations")
+    return config
 
 
 def upgrade_schema(engine: Engine) -> None:
-    config = Config()
-    config.set_main_option("script_location", "rendita:migrations")
     with engine.begin() as connection:
-        config.attributes["connection"] = connection
-        command.upgrade(config, "head")
+        command.upgrade(create_alembic_config(connection), "head")

@@ -1,0 +1,1 @@
+"""The user's search area and filters."""

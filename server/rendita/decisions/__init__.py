@@ -1,0 +1,1 @@
+"""Likes and passes, synchronised between a user's devices."""

@@ -1,0 +1,85 @@
+from collections.abc import Sequence
+from datetime import UTC, datetime
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from rendita.accounts.sessions import Principal
+from rendita.decisions.schemas import DecisionPage, DecisionUpdate
+from rendita.edits import announce_edit
+from rendita.events.schemas import EventResource
+from rendita.models.accounts import User
+from rendita.models.catalogue import Property
+from rendita.models.user_data import Decision
+
+PAGE_SIZE = 1000
+
+_INSERT = insert(Decision)
+UPSERT_IF_NEWER = _INSERT.on_conflict_do_update(
+    index_elements=[Decision.user_id, Decision.property_id],
+    set_={
+        name: _INSERT.excluded[name]
+        for name in ("value", "decided_at", "price_at_decision", "revision")
+    },
+    where=Decision.decided_at < _INSERT.excluded.decided_at,
+).returning(Decision.property_id)
+
+
+def save_decisions(
+    session: Session, principal: Principal, decisions: Sequence[DecisionUpdate]
+) -> list[UUID]:
+    """Store each decision that is newer than the stored one; return the unknown property ids."""
+    newest_decisions = _keep_newest_per_property(decisions)
+    known_ids = set(session.scalars(select(Property.id).where(Property.id.in_(newest_decisions))))
+    if known_ids:
+        first_revision = _reserve_revisions(session, principal.user_id, len(known_ids))
+        known_decisions = [item for key, item in newest_decisions.items() if key in known_ids]
+        rows = [
+            {**dict(decision), "user_id": principal.user_id, "revision": revision}
+            for revision, decision in enumerate(known_decisions, start=first_revision)
+        ]
+        if session.connection().execute(UPSERT_IF_NEWER, rows).all():
+            announce_edit(session, principal, EventResource.DECISIONS)
+    return [property_id for property_id in newest_decisions if property_id not in known_ids]
+
+
+def list_decision_changes(session: Session, user_id: UUID, after_revision: int) -> DecisionPage:
+    rows = session.execute(
+        select(Decision.__table__)
+        .where(Decision.user_id == user_id, Decision.revision > after_revision)
+        .order_by(Decision.revision)
+        .limit(PAGE_SIZE + 1)
+    ).all()
+    page_rows = rows[:PAGE_SIZE]
+    return DecisionPage(
+        items=page_rows,
+        next_cursor=str(page_rows[-1].revision if page_rows else after_revision),
+        has_more=len(rows) > PAGE_SIZE,
+        server_time=datetime.now(UTC),
+    )
+
+
+def _keep_newest_per_property(decisions: Sequence[DecisionUpdate]) -> dict[UUID, DecisionUpdate]:
+    newest: dict[UUID, DecisionUpdate] = {}
+    for decision in decisions:
+        kept = newest.get(decision.property_id)
+        if kept is None or decision.decided_at > kept.decided_at:
+            newest[decision.property_id] = decision
+    return newest
+
+
+def _reserve_revisions(session: Session, user_id: UUID, count: int) -> int:
+    """Return the first of `count` new revision numbers.
+
+    The update locks the user's row until the commit, so revisions become visible in order and a
+    cursor never passes one that is still uncommitted.
+    """
+    last_revision = session.connection().execute(
+        update(User)
+        .where(User.id == user_id)
+        .values(decision_revision=User.decision_revision + count)
+        .returning(User.decision_revision)
+    )
+    return last_revision.scalar_one() - count + 1

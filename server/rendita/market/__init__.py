@@ -1,0 +1,1 @@
+"""Market statistics and comparable sales."""

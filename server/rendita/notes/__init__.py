@@ -1,0 +1,1 @@
+"""The user's private note on a property."""

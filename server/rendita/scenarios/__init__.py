@@ -1,0 +1,1 @@
+"""The user's own figures for a property."""

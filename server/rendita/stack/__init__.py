@@ -1,0 +1,1 @@
+"""The ranked stack of undecided properties in a search area."""

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+
+import {
+  describeProperty,
+  GONE_LABEL,
+  openDetail,
+  PROPERTY_TYPE_LABELS,
+  PropertyPhoto,
+} from '@/features/listing';
+import { DISABLED_OPACITY } from '@/theme';
+import { Icon, Text, Touchable } from '@/ui';
+
+import type { ComparedProperty } from './comparison';
+
+export const OWN_FIGURES_ICON = 'pencil';
+
+/** Identifies a column and opens its property. */
+export function ColumnHeader({ property, scenario }: ComparedProperty) {
+  const isGone = property.status === 'gone';
+  const accessibleName = [
+    describeProperty(property),
+    scenario && 'Your figures',
+    isGone && GONE_LABEL,
+  ]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <Touchable
+      aria-label={accessibleName}
+      containerStyle={{ flex: 1 }}
+      onPress={() => openDetail(property.id)}
+    >
+      <View
+        className="h-[84px] overflow-hidden rounded-control"
+        style={isGone && { opacity: DISABLED_OPACITY }}
+      >
+        <PropertyPhoto property={property} isThumbnail />
+      </View>
+      {scenario && (
+        <View className="absolute right-1 top-1 size-6 items-center justify-center rounded-full bg-accent-tint">
+          <Icon name={OWN_FIGURES_ICON} size={13} color="accent" />
+        </View>
+      )}
+      <Text variant="footnote" weight="semibold" numberOfLines={1} className="mt-1.5 text-center">
+        {property.cityName}
+      </Text>
+      <Text
+        variant="caption"
+        color={isGone ? 'warning' : 'muted'}
+        numberOfLines={isGone ? 2 : 1}
+        className="text-center"
+      >
+        {isGone ? GONE_LABEL : PROPERTY_TYPE_LABELS[property.type]}
+      </Text>
+    </Touchable>
+  );
+}

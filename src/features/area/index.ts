@@ -1,0 +1,2 @@
+export { countActiveFilters, describeFilters } from './filters';
+export { FiltersSheet } from './FiltersSheet';

@@ -21,6 +21,7 @@ export {
   type ListItem,
   type ListName,
   selectListItems,
+  selectListStatus,
   selectPriceCutCount,
 } from './selectors/lists';
 export { selectAskingMetrics } from './selectors/metrics';
@@ -28,6 +29,7 @@ export {
   selectArea,
   selectDecisionValue,
   selectIsOnboarded,
+  selectIsSyncFailing,
   selectNote,
   selectPendingCount,
   selectProfile,

@@ -10,7 +10,7 @@ export { selectBelongsInStack, selectRankedCardIds } from './selectors/stack';
 export { citiesReceived, comparableSalesReceived, propertiesReceived } from './slices/catalogue';
 export { checkpointReached } from './slices/checkpoints';
 export { recordsReceived } from './slices/confirmed';
-export { onlineChanged, retryRequested } from './slices/connection';
+export { attemptEnded, onlineChanged, retryRequested } from './slices/connection';
 export { type SessionEndReason, userReceived } from './slices/session';
 export { stackInvalidated, stackLoadFailed } from './slices/stack';
 export { closeUserState, openUserState } from './thunks/session';

@@ -5,7 +5,6 @@ import { stackInvalidated } from '@/store/internal';
 
 import { subscribeToLiveEvents } from './liveEvents';
 import { expireProperties } from './loadProperties';
-import { needsStackPage } from './loadStack';
 import { observeState } from './observe';
 import { startPhotoPrefetch } from './photoPrefetch';
 import { createWorkers } from './workers';
@@ -39,7 +38,8 @@ export function startSyncEngine(store: AppStore, services: DataServices): Unsubs
     clearTimeout(typingTimer);
     if (kinds.some((kind) => kind !== 'scenario' && kind !== 'note')) workers.queue.schedule();
     else if (kinds.length > 0) typingTimer = setTimeout(workers.queue.schedule, TYPING_DEBOUNCE_MS);
-    if (needsStackPage(store.getState())) workers.stack.schedule();
+    // The stack may have been waiting for an entry that has now left the queue.
+    workers.stack.schedule();
   }
 
   function disconnect(): void {

@@ -5,6 +5,6 @@
 export { callApi } from './callApi';
 export { type Query, useApiQuery } from './hooks/useApiQuery';
 export { useComparableSales, useProperty } from './hooks/useCachedQuery';
-export { refreshLists, retrySync } from './refresh';
+export { refresh } from './refresh';
 export { type AppRuntime, createAppRuntime } from './runtime';
 export { createAccount, deleteAccount, signIn, signInWithIdToken, signOut } from './session';

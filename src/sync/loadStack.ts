@@ -13,7 +13,7 @@ import { callApi } from './callApi';
 /** The cards kept ahead of the user, for a stretch without a network. */
 const MINIMUM_CARD_COUNT = 60;
 
-export function needsStackPage({ stack }: RootState): boolean {
+function needsStackPage({ stack }: RootState): boolean {
   return (
     stack.paging === 'stale' ||
     (stack.paging === 'partial' && stack.cardIds.length <= MINIMUM_CARD_COUNT)
@@ -35,7 +35,7 @@ export const reportStackFailure =
     dispatch(stackLoadFailed({ errorMessage: getErrorMessage(error), cachedCardIds }));
   };
 
-export const loadStackPage = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+const loadNextPage = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const { cursor, generation } = getState().stack;
   const query = toStackQuery(selectArea(getState()));
   const { items, ...page } = await dispatch(callApi((api) => api.getStack(query, cursor)));
@@ -47,4 +47,10 @@ export const loadStackPage = (): AppThunk<Promise<void>> => async (dispatch, get
     .filter((property) => selectBelongsInStack(getState(), property))
     .map(({ id }) => id);
   dispatch(stackPageReceived({ ...page, properties, cardIds }));
+};
+
+export const loadStack = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  while (needsStackPage(getState()) && !isStackBlockedByQueue(getState())) {
+    await dispatch(loadNextPage());
+  }
 };

@@ -47,6 +47,7 @@ const pullDecisions: AppThunk<Promise<void>> = async (dispatch, getState) => {
     hasMore = page.hasMore;
   }
   await dispatch(loadMissingProperties());
+  dispatch(checkpointReached({ hasLoadedLists: true }));
 };
 
 const pullAccount: AppThunk<Promise<void>> = async (dispatch) => {

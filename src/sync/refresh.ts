@@ -3,22 +3,20 @@ import { type AppThunk, retryRequested, stackInvalidated } from '@/store/interna
 import { expireProperties, refreshProperties } from './loadProperties';
 import { PULLS } from './pullRecords';
 
-/** Reloads the stack and retries whatever is waiting, for a "Try again" button. */
-export const retrySync =
-  (): AppThunk =>
-  (dispatch, _, { network }) => {
+/**
+ * For pull to refresh and "Try again": reloads the stack and the lists, and retries whatever is
+ * waiting. It never rejects, because the store's statuses report a failure.
+ */
+export const refresh =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _, { network }) => {
     network.recheck();
     dispatch(stackInvalidated());
+    dispatch(expireProperties());
     dispatch(retryRequested());
+    await Promise.allSettled([
+      dispatch(PULLS.decisions),
+      dispatch(PULLS.scenarios),
+      dispatch(refreshProperties()),
+    ]);
   };
-
-/** For pull to refresh. Resolves once the lists are current. */
-export const refreshLists = (): AppThunk<Promise<void>> => async (dispatch) => {
-  dispatch(retrySync());
-  dispatch(expireProperties());
-  await Promise.all([
-    dispatch(PULLS.decisions),
-    dispatch(PULLS.scenarios),
-    dispatch(refreshProperties()),
-  ]);
-};

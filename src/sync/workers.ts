@@ -1,60 +1,63 @@
 import { type AppStore, selectCities, selectIsOnline } from '@/store';
-import { citiesReceived } from '@/store/internal';
+import { attemptEnded, citiesReceived } from '@/store/internal';
 
 import { callApi } from './callApi';
 import { checkClock } from './clock';
 import { refreshProperties } from './loadProperties';
-import {
-  isStackBlockedByQueue,
-  loadStackPage,
-  needsStackPage,
-  reportStackFailure,
-} from './loadStack';
+import { isStackBlockedByQueue, loadStack, reportStackFailure } from './loadStack';
 import { PULLS, type UserResource } from './pullRecords';
 import { pushQueue } from './pushQueue';
 import { createWorker, type Worker } from './worker';
 
 /** One worker a job, so that a request that keeps failing delays no other. */
 export function createWorkers({ dispatch, getState }: AppStore) {
-  const { generation } = getState().session;
-  const isSameSession = () => getState().session.generation === generation;
-  const createOnlineWorker = (task: () => Promise<void>) =>
-    createWorker(task, () => selectIsOnline(getState()));
+  const canRun = () => selectIsOnline(getState());
   let isClockChecked = false;
 
-  const queue = createOnlineWorker(async () => {
-    try {
+  const queue = createWorker({
+    canRun,
+    async run() {
       // The server accepts a time in the past, so a slow clock must be found before sending.
       if (!isClockChecked) await dispatch(checkClock());
       isClockChecked = true;
       await dispatch(pushQueue());
-    } catch (error) {
-      if (isSameSession() && isStackBlockedByQueue(getState())) dispatch(reportStackFailure(error));
-      throw error;
-    }
+    },
+    onSettled(error) {
+      dispatch(attemptEnded({ job: 'queue', hasFailed: error !== null }));
+      if (error && isStackBlockedByQueue(getState())) dispatch(reportStackFailure(error));
+    },
   });
 
-  const stack = createOnlineWorker(async () => {
-    try {
-      while (needsStackPage(getState()) && !isStackBlockedByQueue(getState())) {
-        await dispatch(loadStackPage());
-      }
-    } catch (error) {
-      if (isSameSession()) dispatch(reportStackFailure(error));
-      throw error;
-    }
+  const stack = createWorker({
+    canRun,
+    run: () => dispatch(loadStack()),
+    onSettled(error) {
+      if (error) dispatch(reportStackFailure(error));
+    },
   });
 
-  const properties = createOnlineWorker(() => dispatch(refreshProperties()));
+  const properties = createWorker({ canRun, run: () => dispatch(refreshProperties()) });
 
-  const cities = createOnlineWorker(async () => {
-    if (selectCities(getState()).length > 0) return;
-    dispatch(citiesReceived(await dispatch(callApi((api) => api.getCities()))));
+  const cities = createWorker({
+    canRun: () => canRun() && selectCities(getState()).length === 0,
+    async run() {
+      dispatch(citiesReceived(await dispatch(callApi((api) => api.getCities()))));
+    },
   });
 
-  const pulls = Object.fromEntries(
-    Object.entries(PULLS).map(([name, pull]) => [name, createOnlineWorker(() => dispatch(pull))]),
-  ) as Record<UserResource, Worker>;
+  const createPullWorker = (resource: UserResource, onSettled?: (error: unknown) => void) =>
+    createWorker({ canRun, run: () => dispatch(PULLS[resource]), onSettled });
+
+  const pulls: Record<UserResource, Worker> = {
+    account: createPullWorker('account'),
+    profile: createPullWorker('profile'),
+    area: createPullWorker('area'),
+    scenarios: createPullWorker('scenarios'),
+    notes: createPullWorker('notes'),
+    decisions: createPullWorker('decisions', (error) =>
+      dispatch(attemptEnded({ job: 'decisions', hasFailed: error !== null })),
+    ),
+  };
 
   return {
     queue,

@@ -86,3 +86,12 @@ export const selectPriceCutCount = createSelector(
     findConfirmedKeysWithPriceCut(confirmed, properties).filter((key) => !(key in queue)).length +
     findKeysWithPriceCut(queue, properties).length,
 );
+
+/** Until it is `ready`, an empty list may only be one that this device has not downloaded yet. */
+export function selectListStatus({
+  checkpoints,
+  connection,
+}: RootState): 'loading' | 'failed' | 'ready' {
+  if (checkpoints.hasLoadedLists) return 'ready';
+  return connection.isOnline && !connection.isFailing.decisions ? 'loading' : 'failed';
+}

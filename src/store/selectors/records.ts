@@ -50,6 +50,10 @@ export const selectNote = (state: RootState, propertyId: string): string =>
 
 export const selectPendingCount = (state: RootState): number => Object.keys(state.queue).length;
 
+/** The device is online, yet its edits wait because the server failed. */
+export const selectIsSyncFailing = (state: RootState): boolean =>
+  state.connection.isOnline && state.connection.isFailing.queue && selectPendingCount(state) > 0;
+
 /** Whether the decision on the property has not reached the server yet. */
 export const selectIsDecisionPending = (
   state: Pick<RootState, 'queue'>,

@@ -9,10 +9,18 @@ export const connectionSlice = createSlice({
     /** Increases each time that the user asks for a retry, which the sync engine observes. */
     retryCount: 0,
     rejectedEditCount: 0,
+    /** Whether the last attempt of each job that screens report on failed. */
+    isFailing: { queue: false, decisions: false },
   },
   reducers: {
     onlineChanged(connection, { payload }: PayloadAction<boolean>) {
       connection.isOnline = payload;
+    },
+    attemptEnded(
+      connection,
+      { payload }: PayloadAction<{ job: 'queue' | 'decisions'; hasFailed: boolean }>,
+    ) {
+      connection.isFailing[payload.job] = payload.hasFailed;
     },
     retryRequested(connection) {
       connection.retryCount += 1;
@@ -24,4 +32,4 @@ export const connectionSlice = createSlice({
     }),
 });
 
-export const { onlineChanged, retryRequested } = connectionSlice.actions;
+export const { onlineChanged, attemptEnded, retryRequested } = connectionSlice.actions;

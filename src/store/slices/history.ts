@@ -16,9 +16,10 @@ export const historySlice = createSlice({
   reducers: {
     stepPushed: (steps, { payload }: PayloadAction<HistoryStep>) =>
       [...steps, payload].slice(-MAXIMUM_STEP_COUNT),
-    stepPopped: (steps) => steps.slice(0, -1),
+    stepRemoved: (steps, { payload: stepIndex }: PayloadAction<number>) =>
+      steps.filter((_, index) => index !== stepIndex),
     historyCleared: () => [],
   },
 });
 
-export const { stepPushed, stepPopped, historyCleared } = historySlice.actions;
+export const { stepPushed, stepRemoved, historyCleared } = historySlice.actions;

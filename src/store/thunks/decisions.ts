@@ -5,7 +5,7 @@ import { queueEdit } from './queueEdit';
 import { rebuildStack } from './stack';
 import { selectDecisionValue, selectRecord } from '../selectors/records';
 import { selectBelongsInStack } from '../selectors/stack';
-import { stepPopped, stepPushed } from '../slices/history';
+import { stepPushed, stepRemoved } from '../slices/history';
 import { cardRestored, cardsRemoved } from '../slices/stack';
 
 const NO_DECISION: Decision = { value: 'none', priceAtDecision: null };
@@ -32,15 +32,24 @@ export interface UndoneDecision {
   undoneValue: DecisionValue;
 }
 
-/** Reverts the latest decision. Returns null when the history is empty. */
-export const undoDecision = (): AppThunk<UndoneDecision | null> => (dispatch, getState) => {
-  const step = getState().history.at(-1);
-  if (!step) return null;
-  const { propertyId, previous } = step;
-  const undoneValue = selectDecisionValue(getState(), propertyId);
-  dispatch(queueEdit({ kind: 'decision', subjectId: propertyId, values: previous }));
-  dispatch(stepPopped());
-  const belongsInStack = selectBelongsInStack(getState(), getState().properties[propertyId]);
-  dispatch(belongsInStack ? cardRestored(propertyId) : cardsRemoved([propertyId]));
-  return { propertyId, undoneValue };
-};
+/**
+ * Reverts the latest decision, or the latest on `expectedPropertyId` when it is given. Returns null
+ * when the history holds none.
+ */
+export const undoDecision =
+  (expectedPropertyId?: string): AppThunk<UndoneDecision | null> =>
+  (dispatch, getState) => {
+    const { history } = getState();
+    const stepIndex = history.findLastIndex(
+      (step) => step.propertyId === (expectedPropertyId ?? step.propertyId),
+    );
+    const step = history[stepIndex];
+    if (!step) return null;
+    const { propertyId, previous } = step;
+    const undoneValue = selectDecisionValue(getState(), propertyId);
+    dispatch(queueEdit({ kind: 'decision', subjectId: propertyId, values: previous }));
+    dispatch(stepRemoved(stepIndex));
+    const belongsInStack = selectBelongsInStack(getState(), getState().properties[propertyId]);
+    dispatch(belongsInStack ? cardRestored(propertyId) : cardsRemoved([propertyId]));
+    return { propertyId, undoneValue };
+  };

@@ -34,9 +34,10 @@ let createdCount = 0;
 export function addAccount(accounts: Accounts, email: string, password: string | null): Account {
   if (accounts.has(email)) throw new ApiError('refused', { code: 'email_taken' });
   createdCount += 1;
+  const userId = `user-${createdCount}`;
   const account: Account = {
     user: {
-      id: `user-${createdCount}`,
+      id: userId,
       email,
       authProvider: password === null ? 'thirdParty' : 'password',
       theme: 'system',
@@ -47,8 +48,8 @@ export function addAccount(accounts: Accounts, email: string, password: string |
       updatedAt: INITIAL_TIME,
     },
     password,
-    profile: { ...DEFAULT_PROFILE, updatedAt: INITIAL_TIME },
-    area: { ...DEFAULT_AREA, updatedAt: INITIAL_TIME },
+    profile: { ...DEFAULT_PROFILE, userId, updatedAt: INITIAL_TIME },
+    area: { ...DEFAULT_AREA, userId, updatedAt: INITIAL_TIME },
     decisions: new Map(),
     scenarios: new Map(),
     notes: new Map(),

@@ -52,7 +52,7 @@ export function createInMemoryApi(database: InMemoryDatabase): Api {
     setToken(newToken) {
       token = newToken;
     },
-    getHealth: async () => ({ serverTime: getServerTime() }),
+    getHealth: async () => ({ status: 'ok', serverTime: getServerTime() }),
 
     register: async ({ email, password }) => toSession(addAccount(accounts, email, password)),
     async login({ email, password }) {
@@ -72,7 +72,8 @@ export function createInMemoryApi(database: InMemoryDatabase): Api {
     requestPasswordResetEmail: async () => {},
 
     getAccount: async () => getAccount().user,
-    updateAccount: async (update) => (getAccount().user = { ...getAccount().user, ...update }),
+    updateAccount: async (update) =>
+      (getAccount().user = Object.assign({}, getAccount().user, update)),
     deleteAccount: async () => void accounts.delete(getAccount().user.email),
     async exportAccount() {
       const { user, profile, area, decisions, scenarios, notes } = getAccount();
@@ -83,13 +84,18 @@ export function createInMemoryApi(database: InMemoryDatabase): Api {
         decisions: [...decisions.values()],
         scenarios: [...scenarios.values()],
         notes: [...notes.values()],
+        sessions: [],
+        providerSubject: null,
+        exportedAt: getServerTime(),
       };
     },
 
     getProfile: async () => getAccount().profile,
-    putProfile: async (update) => (getAccount().profile = update),
+    putProfile: async (update) => ({ ...Object.assign(getAccount().profile, update) }),
     getArea: async () => getAccount().area,
-    putArea: async (update) => (getAccount().area = { ...update, ...locateCity(update.cityCode) }),
+    putArea: async (update) => ({
+      ...Object.assign(getAccount().area, update, locateCity(update.cityCode)),
+    }),
     getCities: async (query = '') =>
       CITIES.filter(({ name, postcodes }) =>
         normaliseName(name + postcodes).includes(normaliseName(query)),

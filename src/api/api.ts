@@ -26,7 +26,7 @@ export interface Api {
   /** Every municipality when `query` is omitted. */
   getCities(query?: string): Promise<Dto.City[]>;
 
-  getStack(query: Dto.StackQuery, cursor: string | null): Promise<Dto.StackPage>;
+  getStack(query: Dto.StackQuery, cursor?: string): Promise<Dto.StackPage>;
   getStackCount(query: Dto.StackQuery): Promise<number>;
   getStackPins(query: Dto.StackQuery): Promise<Dto.StackPin[]>;
   getProperty(propertyId: string): Promise<Dto.Property>;
@@ -34,8 +34,8 @@ export interface Api {
   getProperties(propertyIds: string[]): Promise<Dto.Property[]>;
   getComparableSales(propertyId: string): Promise<Dto.ComparableSales>;
 
-  postDecisions(decisions: Dto.StoredDecision[]): Promise<Dto.DecisionReceipt>;
-  getDecisions(cursor: string | null): Promise<Dto.DecisionPage>;
+  postDecisions(decisions: Dto.StoredDecision[]): Promise<Dto.DecisionBatchResult>;
+  getDecisions(cursor?: string): Promise<Dto.DecisionPage>;
   getScenarios(): Promise<Dto.StoredScenario[]>;
   putScenario(propertyId: string, update: Dto.ScenarioUpdate): Promise<Dto.StoredScenario>;
   getNotes(): Promise<Dto.StoredNote[]>;

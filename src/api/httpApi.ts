@@ -1,80 +1,47 @@
-import { AxiosError, create as createAxios, isAxiosError } from 'axios';
-
 import type { Api } from './api';
-import { ApiError } from './errors';
-import type { ErrorResponse } from './types';
-
-const REQUEST_TIMEOUT_MS = 15_000;
-
-function toApiError(error: unknown): unknown {
-  if (!isAxiosError<Partial<ErrorResponse> | null>(error)) return error;
-  const { response } = error;
-  if (error.code === AxiosError.ETIMEDOUT) return new ApiError('timeout');
-  if (!response) return new ApiError('network');
-  // A 4xx without our error body comes from a proxy, and says nothing about the request itself.
-  if (response.status < 500 && response.data?.code) return new ApiError('refused', response.data);
-  return new ApiError('server', { message: `Unexpected response with status ${response.status}` });
-}
+import { createHttpClient } from './httpClient';
 
 export function createHttpApi(apiUrl: string): Api {
-  const client = createAxios({
-    baseURL: apiUrl,
-    timeout: REQUEST_TIMEOUT_MS,
-    transitional: { clarifyTimeoutError: true },
-    // Repeats an array parameter (`types=a&types=b`), as FastAPI expects.
-    paramsSerializer: { indexes: null },
-  });
-
-  async function send<Body>(method: string, url: string, data?: object, params?: object) {
-    try {
-      return (await client.request<Body>({ method, url, data, params })).data;
-    } catch (error) {
-      throw toApiError(error);
-    }
-  }
-  const get = <Body>(url: string, params?: object) => send<Body>('GET', url, undefined, params);
-  const getItems = async <Item>(url: string, params?: object) =>
-    (await get<{ items: Item[] }>(url, params)).items;
+  const { setToken, send } = createHttpClient(apiUrl);
 
   return {
-    setToken(token) {
-      client.defaults.headers.common.Authorization = token && `Bearer ${token}`;
-    },
+    setToken,
 
-    getHealth: () => get('/health'),
+    getHealth: () => send('get', '/health'),
 
-    register: (registration) => send('POST', '/auth/register', registration),
-    login: (credentials) => send('POST', '/auth/login', credentials),
-    loginWithProvider: (credentials) => send('POST', '/auth/third-party', credentials),
-    logout: () => send('POST', '/auth/logout'),
-    requestVerificationEmail: (email) => send('POST', '/auth/verification-emails', { email }),
-    requestPasswordResetEmail: (email) => send('POST', '/auth/password-reset-emails', { email }),
+    register: (body) => send('post', '/auth/register', { body }),
+    login: (body) => send('post', '/auth/login', { body }),
+    loginWithProvider: (body) => send('post', '/auth/third-party', { body }),
+    logout: () => send('post', '/auth/logout'),
+    requestVerificationEmail: (email) =>
+      send('post', '/auth/verification-emails', { body: { email } }),
+    requestPasswordResetEmail: (email) =>
+      send('post', '/auth/password-reset-emails', { body: { email } }),
 
-    getAccount: () => get('/account'),
-    updateAccount: (update) => send('PATCH', '/account', update),
-    deleteAccount: () => send('DELETE', '/account'),
-    exportAccount: () => get('/account/export'),
+    getAccount: () => send('get', '/account'),
+    updateAccount: (body) => send('patch', '/account', { body }),
+    deleteAccount: () => send('delete', '/account'),
+    exportAccount: () => send('get', '/account/export'),
 
-    getProfile: () => get('/profile'),
-    putProfile: (update) => send('PUT', '/profile', update),
-    getArea: () => get('/area'),
-    putArea: (update) => send('PUT', '/area', update),
-    getCities: (query) => getItems('/cities', { q: query }),
+    getProfile: () => send('get', '/profile'),
+    putProfile: (body) => send('put', '/profile', { body }),
+    getArea: () => send('get', '/area'),
+    putArea: (body) => send('put', '/area', { body }),
+    getCities: async (q) => (await send('get', '/cities', { query: { q } })).items,
 
-    getStack: (query, cursor) => get('/stack', { ...query, cursor }),
-    getStackCount: async (query) =>
-      (await get<{ totalCount: number }>('/stack/count', query)).totalCount,
-    getStackPins: (query) => getItems('/stack/pins', query),
-    // An id can come from a deep link, so it must not be able to change the path.
-    getProperty: (propertyId) => get(`/properties/${encodeURIComponent(propertyId)}`),
-    getProperties: (propertyIds) => getItems('/properties', { ids: propertyIds }),
-    getComparableSales: (propertyId) => get(`/properties/${propertyId}/comparable-sales`),
+    getStack: (query, cursor) => send('get', '/stack', { query: { ...query, cursor } }),
+    getStackCount: async (query) => (await send('get', '/stack/count', { query })).totalCount,
+    getStackPins: async (query) => (await send('get', '/stack/pins', { query })).items,
+    getProperty: (propertyId) => send('get', '/properties/{propertyId}', { propertyId }),
+    getProperties: async (ids) => (await send('get', '/properties', { query: { ids } })).items,
+    getComparableSales: (propertyId) =>
+      send('get', '/properties/{propertyId}/comparable-sales', { propertyId }),
 
-    postDecisions: (decisions) => send('POST', '/decisions', { decisions }),
-    getDecisions: (cursor) => get('/decisions', { cursor }),
-    getScenarios: () => getItems('/scenarios'),
-    putScenario: (propertyId, update) => send('PUT', `/scenarios/${propertyId}`, update),
-    getNotes: () => getItems('/notes'),
-    putNote: (propertyId, update) => send('PUT', `/notes/${propertyId}`, update),
+    postDecisions: (decisions) => send('post', '/decisions', { body: { decisions } }),
+    getDecisions: (cursor) => send('get', '/decisions', { query: { cursor } }),
+    getScenarios: async () => (await send('get', '/scenarios')).items,
+    putScenario: (propertyId, body) => send('put', '/scenarios/{propertyId}', { propertyId, body }),
+    getNotes: async () => (await send('get', '/notes')).items,
+    putNote: (propertyId, body) => send('put', '/notes/{propertyId}', { propertyId, body }),
   };
 }

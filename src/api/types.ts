@@ -1,226 +1,55 @@
-export type PropertyType = 'apartment' | 'house' | 'land_with_building' | 'commercial' | 'building';
-export type ConstructionPeriod = 'pre1949' | '1949_1974' | '1975_2000' | 'post2000' | 'unknown';
-export type EnergyClass = 'A' | 'B' | 'C' | 'D' | 'E' | 'F' | 'G' | 'unknown';
-export type RentalMode = 'unfurnished' | 'furnished' | 'unknown';
-export type SaleRestriction =
-  | 'life_annuity'
-  | 'bare_ownership'
-  | 'deferred_sale'
-  | 'managed_residence'
-  | 'auction'
-  | 'implausible_price';
-export type EstimatedField = 'estRentMonthly' | 'monthlyCharges' | 'propertyTax';
-export type Theme = 'system' | 'light' | 'dark';
-export type DecisionValue = 'like' | 'pass' | 'none';
-export type ErrorCode =
-  | 'account_deleted'
-  | 'clock_skew'
-  | 'disclaimer_required'
-  | 'email_not_verified'
-  | 'email_taken'
-  | 'internal_error'
-  | 'invalid_credentials'
-  | 'invalid_id_token'
-  | 'invalid_request'
-  | 'not_found'
-  | 'payload_too_large'
-  | 'rate_limited'
-  | 'service_unavailable'
-  | 'unauthenticated';
-export interface ErrorResponse {
-  code: ErrorCode;
-  message: string;
-  serverTime?: string | null;
-}
-export interface User {
-  id: string;
-  email: string;
-  authProvider: 'password' | 'thirdParty';
-  createdAt: string;
-  theme: Theme;
-  disclaimerAcceptedAt: string;
-  isEmailVerified: boolean;
-  isOnboarded: boolean;
-  updatedAt: string;
-}
-export interface Session {
-  token: string;
-  user: User;
-}
-export interface Credentials {
-  email: string;
-  password: string;
-}
-export interface Registration extends Credentials {
-  disclaimerAccepted: boolean;
-}
-export interface ProviderCredentials {
-  idToken: string;
-  disclaimerAccepted: boolean;
-}
-export interface AccountUpdate {
-  theme?: Theme;
-  isOnboarded?: boolean;
-  updatedAt?: string;
-}
-export type AccountExport = Record<string, unknown>;
-export interface StoredProfile {
-  downPayment: number;
-  loanRatePct: number;
-  termYears: number;
-  insuranceRatePct: number;
-  notaryFeesPct: number;
-  marginalTaxRatePct: number;
-  regime: 'unfurnished' | 'furnished';
-  vacancyMonths: number;
-  holdYears: number;
-  priceGrowthPct: number;
-  updatedAt: string;
-}
-export type ProfileUpdate = StoredProfile;
-export interface StoredArea {
-  cityCode: string;
-  cityName: string;
-  lat: number;
-  lon: number;
-  radiusKm: number;
-  propertyTypes: PropertyType[];
-  hideUnderOffer: boolean;
-  hideRenovation: boolean;
-  maxPrice: number | null;
-  updatedAt: string;
-}
-export type AreaUpdate = Omit<StoredArea, 'cityName' | 'lat' | 'lon'>;
-export interface StoredScenario {
-  propertyId: string;
-  priceOffered: number | null;
-  monthlyRent: number | null;
-  renovationCost: number | null;
-  monthlyCharges: number | null;
-  propertyTax: number | null;
-  updatedAt: string;
-}
-export type ScenarioUpdate = Omit<StoredScenario, 'propertyId'>;
-export interface StoredNote {
-  propertyId: string;
-  text: string;
-  updatedAt: string;
-}
-export type NoteUpdate = Omit<StoredNote, 'propertyId'>;
-export interface StoredDecision {
-  propertyId: string;
-  value: DecisionValue;
-  decidedAt: string;
-  priceAtDecision: number | null;
-}
-export interface DecisionPage {
-  items: StoredDecision[];
-  nextCursor: string;
-  hasMore: boolean;
-  serverTime: string;
-}
-export interface DecisionReceipt {
-  unknownPropertyIds: string[];
-  serverTime: string;
-}
-export interface City {
-  code: string;
-  name: string;
-  postcodes: string[];
-  department: string;
-  population: number;
-  lat: number;
-  lon: number;
-}
-export interface SourceRef {
-  platform: string;
-  externalId: string;
-  url: string | null;
-  lastSeenAt: string;
-}
-export interface PricePoint {
-  price: number;
-  observedAt: string;
-}
-export interface Market {
-  medianPriceM2: number;
-  sampleCount: number;
-  periodFrom: string;
-  periodTo: string;
-}
-export interface Property {
-  id: string;
-  sourceRefs: SourceRef[];
-  type: PropertyType;
-  price: number;
-  surfaceM2: number | null;
-  rooms: number | null;
-  bedrooms: number | null;
-  lat: number;
-  lon: number;
-  cityCode: string;
-  cityName: string;
-  constructionPeriod: ConstructionPeriod;
-  energyClass: EnergyClass;
-  ghgClass: EnergyClass;
-  underOffer: boolean;
-  rentalMode: RentalMode;
-  needsRenovation: boolean;
-  photos: string[];
-  monthlyCharges: number | null;
-  propertyTax: number | null;
-  estRentMonthly: number | null;
-  status: 'active' | 'gone';
-  firstSeenAt: string;
-  lastSeenAt: string;
-  market: Market | null;
-  estimatedFields: EstimatedField[];
-  saleRestriction: SaleRestriction | null;
-  isTenanted: boolean;
-  isPositionApproximate: boolean;
-  previousPrice: number | null;
-  priceHistory: PricePoint[];
-}
-export interface StackQuery {
-  cityCode: string;
-  radiusKm: number;
-  types: PropertyType[];
-  hideUnderOffer: boolean;
-  hideRenovation: boolean;
-  maxPrice: number | null;
-}
-export interface StackPage {
-  items: (Property & { score: number | null })[];
-  nextCursor: string | null;
-  totalCount: number;
-  isCatalogueEmpty: boolean;
-}
-export interface StackPin {
-  id: string;
-  lat: number;
-  lon: number;
-  price: number;
-  marketGapPct: number | null;
-}
-export interface ComparableSale {
-  soldOn: string;
-  surfaceM2: number;
-  rooms: number | null;
-  price: number;
-  priceM2: number;
-  distanceKm: number | null;
-}
-export interface ComparableSales {
-  items: ComparableSale[];
-  medianPriceM2: number | null;
-}
-export interface Health {
-  serverTime: string;
-}
-export type EventResource =
-  'decisions' | 'profile' | 'area' | 'account' | 'scenarios' | 'notes' | 'catalogue';
-export type ServerEvent =
-  { type: 'ready' } | { type: 'resync' } | { type: 'changed'; resource: EventResource };
+/** Readable names for the generated types. */
+import type { components, paths } from './generated/schema';
+
+type Schemas = components['schemas'];
+
+export type ConstructionPeriod = Schemas['ConstructionPeriod'];
+export type DecisionValue = Schemas['DecisionValue'];
+export type EnergyClass = Schemas['EnergyClass'];
+export type EstimatedField = Schemas['EstimatedField'];
+export type PropertyType = Schemas['PropertyType'];
+export type RentalMode = Schemas['RentalMode'];
+export type SaleRestriction = Schemas['SaleRestriction'];
+export type Theme = Schemas['Theme'];
+
+export type ErrorCode = Schemas['ErrorCode'];
+export type ErrorResponse = Schemas['ErrorResponse'];
+export type Health = Schemas['Health'];
+export type EventResource = Schemas['EventResource'];
+export type ServerEvent = Schemas['ReadyEvent' | 'ChangedEvent' | 'ResyncEvent'];
+
+export type User = Schemas['User'];
+export type Session = Schemas['AuthSession'];
+export type Credentials = Schemas['PasswordSignIn'];
+export type ProviderCredentials = Schemas['ProviderSignIn'];
+export type Registration = Schemas['Registration'];
+export type AccountUpdate = Schemas['AccountUpdate'];
+export type AccountExport = Schemas['AccountExport'];
+
+export type City = Schemas['City'];
+export type Property = Schemas['Property'];
+export type Market = Schemas['PropertyMarket'];
+export type PricePoint = Schemas['PricePoint'];
+export type SourceRef = Schemas['SourceRef'];
+export type ComparableSale = Schemas['ComparableSale'];
+export type ComparableSales = Omit<Schemas['ComparableSalePage'], 'nextCursor'>;
+
+export type StackQuery = Required<paths['/stack/count']['get']['parameters']['query']>;
+export type StackPage = Schemas['StackPage'];
+export type StackPin = Schemas['Pin'];
+
+export type StoredProfile = Schemas['FinancingProfile'];
+export type StoredArea = Schemas['SearchArea'];
+export type StoredScenario = Schemas['Scenario'];
+export type StoredNote = Schemas['Note'];
+export type StoredDecision = Schemas['Decision'];
+export type DecisionPage = Schemas['DecisionPage'];
+export type DecisionBatchResult = Schemas['DecisionBatchResult'];
+
+export type ProfileUpdate = Required<Schemas['FinancingProfileUpdate']>;
+export type AreaUpdate = Required<Schemas['SearchAreaUpdate']>;
+export type ScenarioUpdate = Required<Schemas['ScenarioUpdate']>;
+export type NoteUpdate = Required<Schemas['NoteUpdate']>;
 
 /** What a user edits: a stored record without its owner, its subject and its timestamp. */
 type Values<Stored> = Omit<Stored, 'userId' | 'propertyId' | 'updatedAt' | 'decidedAt'>;

@@ -20,6 +20,7 @@ export {
 export {
   type ListItem,
   type ListName,
+  selectDecisions,
   selectListItems,
   selectListStatus,
   selectPriceCutCount,

@@ -5,7 +5,7 @@ export { readSignedInUser } from './persistence/read';
 export { ACCOUNT_SUBJECT, type QueueEntry, type SyncedRecord } from './records';
 export type { AppThunk } from './rootReducer';
 export { selectComparableSales } from './selectors/basic';
-export { selectDecisions } from './selectors/lists';
+
 export { selectBelongsInStack, selectRankedCardIds } from './selectors/stack';
 export { citiesReceived, comparableSalesReceived, propertiesReceived } from './slices/catalogue';
 export { checkpointReached } from './slices/checkpoints';

@@ -1,20 +1,22 @@
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
+import { LIMITS } from '@/api';
+import { selectDecisions } from '@/store';
 import {
   applyServerChange,
   type AppThunk,
   checkpointReached,
   propertiesReceived,
-  selectDecisions,
 } from '@/store/internal';
 
 import { callApi } from './callApi';
 
-const IDS_PER_REQUEST = 100;
+const IDS_PER_REQUEST = LIMITS.propertyQuery.ids.maxItems;
 const RECENT_PASS_COUNT = 200;
 const FULL_REFRESH_INTERVAL_MS = hoursToMilliseconds(6);
 
-const loadProperties =
+/** Fetches properties into the cache. */
+export const loadProperties =
   (propertyIds: string[]): AppThunk<Promise<void>> =>
   async (dispatch) => {
     for (let offset = 0; offset < propertyIds.length; offset += IDS_PER_REQUEST) {

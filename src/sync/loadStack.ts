@@ -38,7 +38,9 @@ export const reportStackFailure =
 const loadNextPage = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const { cursor, generation } = getState().stack;
   const query = toStackQuery(selectArea(getState()));
-  const { items, ...page } = await dispatch(callApi((api) => api.getStack(query, cursor)));
+  const { items, ...page } = await dispatch(
+    callApi((api) => api.getStack(query, cursor ?? undefined)),
+  );
   if (getState().stack.generation !== generation) return;
 
   // The device computes its own score, which follows the profile offline.

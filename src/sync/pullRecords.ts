@@ -41,7 +41,7 @@ const receiveDecisions =
 const pullDecisions: AppThunk<Promise<void>> = async (dispatch, getState) => {
   for (let hasMore = true; hasMore;) {
     const { decisionCursor } = getState().checkpoints;
-    const page = await dispatch(callApi((api) => api.getDecisions(decisionCursor)));
+    const page = await dispatch(callApi((api) => api.getDecisions(decisionCursor ?? undefined)));
     dispatch(receiveDecisions(page.items.map(toDecisionRecord)));
     dispatch(checkpointReached({ decisionCursor: page.nextCursor }));
     hasMore = page.hasMore;

@@ -1,4 +1,4 @@
-import { hasErrorCode } from '@/api';
+import { hasErrorCode, LIMITS } from '@/api';
 import {
   applyServerChange,
   type AppThunk,
@@ -11,7 +11,7 @@ import {
 import { callApi } from './callApi';
 import { type Batch, sendEntries } from './sendEntries';
 
-const MAXIMUM_BATCH_SIZE = 500;
+const MAXIMUM_BATCH_SIZE = LIMITS.decisionBatch.decisions.maxItems;
 
 /** Groups consecutive decisions, and keeps the order of the edits. */
 function splitIntoBatches(entries: QueueEntry[]): Batch[] {

@@ -29,11 +29,11 @@ export function toNoteRecord({ propertyId, updatedAt, ...values }: StoredNote): 
   return { kind: 'note', subjectId: propertyId, values, editedAt: Date.parse(updatedAt) };
 }
 
-export function toProfileRecord({ updatedAt, ...values }: StoredProfile): SyncedRecord {
+export function toProfileRecord({ userId, updatedAt, ...values }: StoredProfile): SyncedRecord {
   return { kind: 'profile', subjectId: ACCOUNT_SUBJECT, values, editedAt: Date.parse(updatedAt) };
 }
 
-export function toAreaRecord({ updatedAt, ...values }: StoredArea): SyncedRecord {
+export function toAreaRecord({ userId, updatedAt, ...values }: StoredArea): SyncedRecord {
   return { kind: 'area', subjectId: ACCOUNT_SUBJECT, values, editedAt: Date.parse(updatedAt) };
 }
 

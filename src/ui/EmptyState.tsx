@@ -13,9 +13,18 @@ interface EmptyStateProps {
 }
 
 /** Fills its parent with an explanation and the next step. It scrolls on small screens. */
-export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
+export function EmptyState(props: EmptyStateProps) {
   return (
-    <ScrollView contentContainerClassName="grow items-center justify-center px-6 py-4">
+    <ScrollView contentContainerClassName="grow justify-center px-4 py-4">
+      <EmptyStateContent {...props} />
+    </ScrollView>
+  );
+}
+
+/** For a parent that scrolls or handles vertical drags itself. */
+export function EmptyStateContent({ illustration, title, message, action }: EmptyStateProps) {
+  return (
+    <View className="items-center px-2">
       {illustration}
       <Text role="heading" variant="headline" className="mt-5 text-center">
         {title}
@@ -24,7 +33,7 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
         {message}
       </Text>
       {action && <Button {...action} containerStyle={{ marginTop: 20, minWidth: 210 }} />}
-    </ScrollView>
+    </View>
   );
 }
 

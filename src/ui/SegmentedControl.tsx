@@ -11,6 +11,8 @@ export interface SegmentOption<Value> {
   label: string;
   icon?: IconName;
   count?: number;
+  /** Signals that the option holds something new. */
+  hasDot?: boolean;
 }
 
 interface SegmentedControlProps<Value> {
@@ -78,6 +80,7 @@ function Segment({ option, isSelected, onPress }: SegmentProps) {
             {option.count}
           </Text>
         )}
+        {option.hasDot && <View className="size-2 rounded-full bg-accent" />}
       </View>
     </Touchable>
   );

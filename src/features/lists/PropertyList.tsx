@@ -1,0 +1,60 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { LinearGradient } from 'expo-linear-gradient';
+import { type ReactElement, useState } from 'react';
+import { RefreshControl, View } from 'react-native';
+
+import { type ListItem, useAppDispatch } from '@/store';
+import { refresh } from '@/sync';
+import { useTheme } from '@/theme';
+import { useTabBarClearance } from '@/ui';
+
+import { COMPARE_BUTTON_HEIGHT } from './useCompareSelection';
+
+interface PropertyListProps {
+  items: ListItem[];
+  renderItem: ListRenderItem<ListItem>;
+  emptyContent: ReactElement;
+}
+
+/** Mounts only the visible rows, refreshes on a pull, and fades out behind the tab bar. */
+export function PropertyList({ items, renderItem, emptyContent }: PropertyListProps) {
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
+  const clearance = useTabBarClearance();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh() {
+    setIsRefreshing(true);
+    await dispatch(refresh());
+    setIsRefreshing(false);
+  }
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.property.id}
+        ListEmptyComponent={emptyContent}
+        // Otherwise a row restored at the top would be inserted above the visible area.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingTop: 2, paddingBottom: clearance + COMPARE_BUTTON_HEIGHT }}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={handleRefresh}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+      />
+      <LinearGradient
+        pointerEvents="none"
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.8]}
+        style={{ position: 'absolute', left: 0, right: 0, bottom: 0, height: clearance + 24 }}
+      />
+    </View>
+  );
+}

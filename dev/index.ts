@@ -1,0 +1,11 @@
+import '@expo/metro-runtime';
+
+import { AppRoot } from '@/shell/AppRoot';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { createDevServices } from './createDevServices';
+
+const services = createDevServices(process.env.EXPO_PUBLIC_API_URL);
+
+registerRootComponent(() => createElement(AppRoot, { services }));

@@ -1,0 +1,6 @@
+export * from './accounts';
+export * from './catalogue';
+export * from './environment';
+export * from './fixtures';
+export * from './screenshots';
+export * from './touch';

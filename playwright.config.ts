@@ -1,0 +1,59 @@
+import { defineConfig } from '@playwright/test';
+
+import {
+  API_PORT,
+  API_URL,
+  APP_PORT,
+  APP_URL,
+  DATABASE_URL,
+  findChromium,
+} from './e2e/support/environment';
+
+const PHONE_VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+  { width: 430, height: 932 },
+];
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: APP_URL,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    ...PHONE_VIEWPORTS.map((viewport) => ({
+      name: `screens-${viewport.width}`,
+      testDir: 'e2e/screens',
+      testMatch: '*.ts',
+      use: { viewport, deviceScaleFactor: 2 },
+    })),
+  ],
+  webServer: [
+    {
+      command: `.venv/bin/python -m dev --port ${API_PORT} --reset`,
+      cwd: 'server',
+      env: { DATABASE_URL },
+      url: `${API_URL}/health`,
+      reuseExistingServer: !process.env.CI,
+      timeout: 180_000,
+    },
+    {
+      // Without --clear, Metro's cache would keep an earlier EXPO_PUBLIC_API_URL.
+      command: `expo export --clear --platform web --output-dir dist dev && sirv dev/dist --single --quiet --host 127.0.0.1 --port ${APP_PORT}`,
+      env: { EXPO_PUBLIC_API_URL: API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      url: APP_URL,
+      reuseExistingServer: !process.env.CI,
+      timeout: 600_000,
+    },
+  ],
+});

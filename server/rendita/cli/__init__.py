@@ -2,7 +2,7 @@
 
 import typer
 
-from rendita.cli import ingestion, server
+from rendita.cli import ingestion, server, worker
 
 # Tracebacks stay plain: the rich ones can print local variables, which include secrets.
 app = typer.Typer(
@@ -13,3 +13,4 @@ app = typer.Typer(
 )
 app.add_typer(server.app)
 app.add_typer(ingestion.app)
+app.add_typer(worker.app)

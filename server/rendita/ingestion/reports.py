@@ -3,6 +3,7 @@
 from collections import Counter
 from collections.abc import Mapping
 from dataclasses import dataclass, field
+from datetime import UTC, datetime
 
 from rendita.ingestion.inventory import SkippedRow, SourceError
 from rendita.models.jobs import IngestionRun
@@ -13,6 +14,7 @@ MAX_EXAMPLES_PER_REASON = 20
 @dataclass(slots=True)
 class ImportReport:
     source: str
+    started_at: datetime = field(default_factory=lambda: datetime.now(UTC))
     is_complete: bool = True
     read_count: int = 0
     created_count: int = 0

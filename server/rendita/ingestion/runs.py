@@ -17,29 +17,42 @@ MAX_ERROR_LENGTH = 1000
 
 @contextmanager
 def record_run(engine: Engine, source: str) -> Iterator[ImportReport]:
-    """Yield the report to fill in, and store it in a transaction that outlives a rollback."""
+    """Yield the report to fill in, and store it when the block ends."""
     report = ImportReport(source)
-    run = IngestionRun(source=source, started_at=datetime.now(UTC))
-    try:
+    with record_failure(engine, report):
         yield report
+    _save_run(
+        engine,
+        report,
+        status=RunStatus.SUCCEEDED if report.is_complete else RunStatus.PARTIAL,
+        created_count=report.created_count,
+        updated_count=report.updated_count,
+        merged_count=report.merged_count,
+        expired_count=report.expired_count,
+    )
+
+
+@contextmanager
+def record_failure(engine: Engine, report: ImportReport) -> Iterator[None]:
+    """Store a failed run if the block raises. Its writes are rolled back, so none is counted."""
+    try:
+        yield
     except Exception as error:
         message = str(error) if isinstance(error, SourceError) else repr(error)
-        run.status = RunStatus.FAILED
-        run.error = message.replace("\0", "")[:MAX_ERROR_LENGTH]
-        _save_run(engine, run, report)
+        stored_message = message.replace("\0", "")[:MAX_ERROR_LENGTH]
+        _save_run(engine, report, status=RunStatus.FAILED, error=stored_message)
         raise
-    run.status = RunStatus.SUCCEEDED if report.is_complete else RunStatus.PARTIAL
-    run.created_count = report.created_count
-    run.updated_count = report.updated_count
-    run.merged_count = report.merged_count
-    run.expired_count = report.expired_count
-    _save_run(engine, run, report)
 
 
-def _save_run(engine: Engine, run: IngestionRun, report: ImportReport) -> None:
-    run.read_count = report.read_count
-    run.skipped_counts = dict(report.skipped_counts)
-    run.finished_at = datetime.now(UTC)
+def _save_run(engine: Engine, report: ImportReport, **outcome: object) -> None:
+    run = IngestionRun(
+        source=report.source,
+        started_at=report.started_at,
+        finished_at=datetime.now(UTC),
+        read_count=report.read_count,
+        skipped_counts=dict(report.skipped_counts),
+        **outcome,
+    )
     with Session(engine) as session, session.begin():
         session.add(run)
 

@@ -9,7 +9,7 @@ from rendita.ingestion.inventory import Inventory
 from rendita.ingestion.listing_records import RawListing
 from rendita.ingestion.normalization import build_inventory
 from rendita.ingestion.tables.reader import read_table
-from rendita.ingestion.tables.rows import Row, normalize_keyword, require_value
+from rendita.ingestion.tables.rows import Row, require_value
 
 REQUIRED_COLUMNS = ("externalId", "type", "price", "cityCode")
 OPTIONAL_COLUMNS = (
@@ -36,8 +36,8 @@ OPTIONAL_COLUMNS = (
     "description",
 )
 
-PROPERTY_TYPES = {normalize_keyword(member): member for member in PropertyType}
-SALE_RESTRICTIONS = {normalize_keyword(member): member for member in SaleRestriction}
+PROPERTY_TYPES = {member.value: member for member in PropertyType}
+SALE_RESTRICTIONS = {member.value: member for member in SaleRestriction}
 RENTAL_MODES = {
     "unfurnished": RentalMode.UNFURNISHED,
     "furnished": RentalMode.FURNISHED,
@@ -46,8 +46,16 @@ RENTAL_MODES = {
 IS_GONE_BY_STATUS = {"active": False, "gone": True, "sold": True, "withdrawn": True}
 # A French spreadsheet saves true and false as VRAI and FAUX.
 BOOLEANS = {
-    **dict.fromkeys(("true", "yes", "1", "vrai", "oui"), True),
-    **dict.fromkeys(("false", "no", "0", "faux", "non"), False),
+    "true": True,
+    "false": False,
+    "yes": True,
+    "no": False,
+    "1": True,
+    "0": False,
+    "vrai": True,
+    "faux": False,
+    "oui": True,
+    "non": False,
 }
 
 

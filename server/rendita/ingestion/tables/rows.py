@@ -72,14 +72,15 @@ class Row:
         return number
 
     def parse_keyword(self, column: str, choices: Mapping[str, T]) -> T | None:
-        """Look the field up in `choices`, whose keys are results of `normalize_keyword`."""
+        """Look the field up in `choices`, whatever its case, spaces and punctuation."""
         text = self.get_text(column)
         if text is None:
             return None
         keyword = normalize_keyword(text)
-        if keyword not in choices:
-            raise self.build_error(column, f"is not one of: {', '.join(choices)}")
-        return choices[keyword]
+        for name, value in choices.items():
+            if normalize_keyword(name) == keyword:
+                return value
+        raise self.build_error(column, f"is not one of: {', '.join(choices)}")
 
     def build_error(self, column: str, problem: str) -> SkippedRowError:
         text = (self.get_text(column) or "")[:MAX_QUOTED_LENGTH]

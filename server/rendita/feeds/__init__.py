@@ -1,0 +1,1 @@
+"""Uploads of agencies' Poliris feeds."""

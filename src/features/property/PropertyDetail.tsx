@@ -1,0 +1,95 @@
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+
+import type { Property } from '@/api';
+import { GONE_LABEL } from '@/features/listing';
+import { OfferTools } from '@/features/offer';
+import { computeMetrics, projectEquity, toFinanceInputs } from '@/finance';
+import { selectProfile, useAppSelector } from '@/store';
+import { Notice } from '@/ui';
+
+import { DecisionFooter } from './DecisionFooter';
+import { DetailHeader } from './DetailHeader';
+import { EquitySection } from './equity/EquitySection';
+import { FactsSection } from './FactsSection';
+import { MarketSection } from './figures/MarketSection';
+import { ReturnsSection } from './figures/ReturnsSection';
+import { ScoreSection } from './figures/ScoreSection';
+import { Summary } from './figures/Summary';
+import { NoteSection } from './NoteSection';
+import { Hero } from './photos/Hero';
+import { KEYBOARD_BAR_HEIGHT, KeyboardBar } from './scenario/KeyboardBar';
+import { ScenarioSection } from './scenario/ScenarioSection';
+import { useScenarioEditor } from './scenario/useScenarioEditor';
+import { SectionDivider } from './Section';
+import { SourcesSection } from './sources/SourcesSection';
+import { listWarnings } from './warnings';
+
+/** Leaves room for the message under the focused field. */
+const FOCUSED_FIELD_MARGIN = 56;
+
+/** Renders on each keystroke in a figure, so the parts that show no figure are memoised. */
+export function PropertyDetail({ property }: { property: Property }) {
+  const profile = useAppSelector(selectProfile);
+  const editor = useScenarioEditor(property);
+  const inputs = toFinanceInputs(property, editor.scenario);
+  const metrics = computeMetrics(inputs, profile);
+
+  const scrollOffset = useSharedValue(0);
+  const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+
+  return (
+    <View className="flex-1 bg-surface">
+      <DetailHeader property={property} scrollOffset={scrollOffset} />
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_BAR_HEIGHT + FOCUSED_FIELD_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        style={{ flex: 1 }}
+        onScroll={trackScroll}
+      >
+        <Hero property={property} scrollOffset={scrollOffset} />
+        <View className="rounded-t-sheet bg-surface px-4 pb-6 pt-5">
+          <View className="mb-3 gap-3">
+            {property.status === 'gone' && (
+              <Notice
+                tone="neutral"
+                icon="ban-outline"
+                title={`${GONE_LABEL}.`}
+                message="These are its last known figures."
+              />
+            )}
+            <Summary property={property} inputs={inputs} metrics={metrics} editor={editor} />
+            {listWarnings(property, profile.holdYears, new Date()).map((warning) => (
+              <Notice key={warning.title} tone="warning" icon="warning-outline" {...warning} />
+            ))}
+          </View>
+          <FactsSection property={property} />
+          <SectionDivider />
+          <MarketSection
+            property={property}
+            price={inputs.price}
+            marketGapPct={metrics.marketGapPct}
+          />
+          <SectionDivider />
+          <ScenarioSection editor={editor} inputs={inputs} profile={profile} />
+          <SectionDivider />
+          <ReturnsSection metrics={metrics} holdYears={profile.holdYears} />
+          <SectionDivider />
+          <EquitySection points={projectEquity(inputs, profile)} />
+          <SectionDivider />
+          <ScoreSection score={metrics.score} inputs={inputs} profile={profile} />
+          <SectionDivider />
+          <OfferTools property={property} inputs={inputs} onUsePrice={editor.setPriceOffered} />
+          <SectionDivider />
+          <NoteSection propertyId={property.id} />
+          <SectionDivider />
+          <SourcesSection sourceRefs={property.sourceRefs} />
+        </View>
+      </KeyboardAwareScrollView>
+      <DecisionFooter propertyId={property.id} />
+      <KeyboardBar metrics={metrics} />
+    </View>
+  );
+}

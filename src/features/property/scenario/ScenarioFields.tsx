@@ -1,0 +1,81 @@
+import { useRef } from 'react';
+import { Pressable, type TextInput, View } from 'react-native';
+
+import { EMPTY_SCENARIO } from '@/api';
+import { Icon, Text, TextButton, TextField, useShowToast } from '@/ui';
+
+import { useIsNarrow } from '../useIsNarrow';
+import { FIELD_NAMES, type FieldName, FIELDS } from './fields';
+import { OriginTag } from './OriginTag';
+import type { ScenarioEditor } from './useScenarioEditor';
+
+export function ScenarioFields({ editor }: { editor: ScenarioEditor }) {
+  const showToast = useShowToast();
+  const cellClassName = useIsNarrow() ? 'w-full px-[5px]' : 'w-1/2 px-[5px]';
+
+  const resetFigures = () => {
+    const { scenario, replaceScenario } = editor;
+    replaceScenario(EMPTY_SCENARIO);
+    showToast({
+      message: 'Your figures were reset',
+      action: { label: 'Undo', onPress: () => replaceScenario(scenario) },
+    });
+  };
+
+  return (
+    <View className="-mx-[5px] flex-row flex-wrap gap-y-3">
+      {FIELD_NAMES.map((name) => (
+        <View key={name} className={cellClassName}>
+          <ScenarioField name={name} editor={editor} />
+        </View>
+      ))}
+      {editor.canReset && (
+        <View className={`justify-end pb-0.5 ${cellClassName}`}>
+          <TextButton label="Reset figures" onPress={resetFigures} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function ScenarioField({ name, editor }: { name: FieldName; editor: ScenarioEditor }) {
+  const inputRef = useRef<TextInput>(null);
+  const { label, unit } = FIELDS[name];
+  const { text, error, origin } = editor.getField(name);
+  return (
+    <TextField
+      ref={inputRef}
+      label={label}
+      labelAccessory={<OriginTag origin={origin} />}
+      leading={
+        <Text weight="medium" color={text ? 'primary' : 'muted'} className="-mr-1.5" aria-hidden>
+          €
+        </Text>
+      }
+      trailing={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          className="-mr-3.5 min-h-[46px] flex-row items-center gap-1.5 pr-3.5"
+          onPress={() => inputRef.current?.focus()}
+        >
+          {unit && (
+            <Text variant="footnote" color="muted">
+              {unit}
+            </Text>
+          )}
+          <Icon name={{ material: 'pencil-outline' }} size={17} color="accent" />
+        </Pressable>
+      }
+      value={text}
+      error={error}
+      inputMode="decimal"
+      autoComplete="off"
+      autoCorrect={false}
+      selectTextOnFocus
+      style={{ fontVariant: ['tabular-nums'] }}
+      onChangeText={(newText) => editor.changeText(name, newText)}
+      onBlur={() => editor.finishEditing(name)}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { EMPTY_SCENARIO, type Property, type Scenario } from '@/api';
+import { formatNumberEntry } from '@/lib/parseNumber';
+import { saveScenario, selectScenario, useAppDispatch, useAppSelector } from '@/store';
+
+import { type Drafts, omitDraft, parseDrafts } from './drafts';
+import { FIELD_NAMES, type FieldName, getDefaultValue, getOrigin, toOverride } from './fields';
+import type { FigureOrigin } from './OriginTag';
+
+export const IDLE_SAVE_DELAY_MS = 2000;
+
+export interface FieldState {
+  text: string;
+  error: string | undefined;
+  origin: FigureOrigin | undefined;
+}
+
+export interface ScenarioEditor {
+  /** The saved scenario with every valid draft applied. */
+  scenario: Scenario;
+  hasOverrides: boolean;
+  canReset: boolean;
+  getField: (name: FieldName) => FieldState;
+  changeText: (name: FieldName, text: string) => void;
+  finishEditing: (name: FieldName) => void;
+  setPriceOffered: (price: number) => void;
+  /** Saves `scenario` in place of the current one, and drops the drafts. */
+  replaceScenario: (scenario: Scenario) => void;
+}
+
+/**
+ * Figures follow each keystroke through drafts. Drafts are saved only when typing stops, because
+ * the way to an invalid text leads through valid ones: deleting "850" must not save 8.
+ */
+export function useScenarioEditor(property: Property): ScenarioEditor {
+  const dispatch = useAppDispatch();
+  const savedScenario = useAppSelector((state) => selectScenario(state, property.id));
+  const [drafts, setDrafts] = useState<Drafts>({});
+  const { overrides, errors } = parseDrafts(property, drafts);
+  const scenario = { ...(savedScenario ?? EMPTY_SCENARIO), ...overrides };
+  const hasOverrides = FIELD_NAMES.some((name) => scenario[name] !== null);
+
+  const saveChanges = (changes: Partial<Scenario>) => dispatch(saveScenario(property.id, changes));
+  useSaveWhenTypingStops(drafts, () => saveChanges(overrides));
+
+  return {
+    scenario,
+    hasOverrides,
+    canReset: hasOverrides || Object.keys(errors).length > 0,
+    getField: (name) => {
+      const value = scenario[name] ?? getDefaultValue(property, name);
+      return {
+        text: drafts[name] ?? (value === null ? '' : formatNumberEntry(value, 'euros')),
+        error: errors[name],
+        origin: getOrigin(property, scenario, name),
+      };
+    },
+    changeText: (name, text) => setDrafts((current) => ({ ...current, [name]: text })),
+    finishEditing: (name) => {
+      if (name in overrides) {
+        saveChanges(overrides);
+        setDrafts((current) => omitDraft(current, name));
+      }
+    },
+    setPriceOffered: (price) => {
+      saveChanges({ priceOffered: toOverride(property, 'priceOffered', price) });
+      setDrafts((current) => omitDraft(current, 'priceOffered'));
+    },
+    replaceScenario: (replacement) => {
+      saveChanges(replacement);
+      setDrafts({});
+    },
+  };
+}
+
+/** Calls `onSave` after a pause in typing, when the app leaves the foreground, and on unmount. */
+function useSaveWhenTypingStops(drafts: Drafts, onSave: () => void): void {
+  const saveDrafts = useEffectEvent(onSave);
+
+  useEffect(() => {
+    const timer = setTimeout(() => saveDrafts(), IDLE_SAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [drafts]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => saveDrafts());
+    return () => {
+      subscription.remove();
+      saveDrafts();
+    };
+  }, []);
+}

@@ -8,7 +8,7 @@ const LIGHT_PALETTE = {
   land: '#fbf9f4',
   // prettier-ignore
   relief: ['#f7f5ea', '#f1f1e1', '#eaedd9', '#e2e8d1', '#dae2cb', '#d4dcc8', '#d3d8ca', '#d9dad3', '#e6e4e3', '#f6f4f7'],
-  reliefShadow: 'rgba(60,75,80,.2)',
+  reliefShadow: 'rgba(60,75,80,.055)',
   river: '#a9c3e2',
   road: '#fff',
   roadCasing: 'rgba(150,135,120,.45)',
@@ -29,7 +29,7 @@ const DARK_PALETTE: Palette = {
   land: '#26233b',
   // prettier-ignore
   relief: ['#292640', '#2c2945', '#302c4b', '#343051', '#383458', '#3d385f', '#423d67', '#484370', '#504a7a', '#5a5487'],
-  reliefShadow: 'rgba(0,0,10,.36)',
+  reliefShadow: 'rgba(0,0,10,.11)',
   river: '#171a33',
   road: '#6f699c',
   roadCasing: 'rgba(10,8,24,.4)',

@@ -3,6 +3,7 @@ import type { ProjectedShape } from './terrainGeometry';
 
 /** Stroke widths at zoom 10. The strokes are translucent, so they add up towards the coast. */
 const SHALLOWS_WIDTHS_PX = [56, 32, 14];
+const SHADOW_COPY_COUNT = 3;
 /** The road data is too coarse to follow the terrain beyond this zoom level. */
 const MAX_ROAD_ZOOM = 10;
 
@@ -13,7 +14,6 @@ export interface TileCanvas {
   context: CanvasRenderingContext2D;
   palette: Palette;
   zoom: number;
-  pixelRatio: number;
 }
 
 function fillPath({ context }: TileCanvas, path: Path2D, color: string): void {
@@ -36,17 +36,17 @@ function paintLand(tile: TileCanvas, path: Path2D): void {
   fillPath(tile, path, tile.palette.land);
 }
 
+/** Offset copies make the shadow, at a lower cost than `shadowBlur`. */
 function paintRelief(tile: TileCanvas, path: Path2D, level: number): void {
-  const { context, palette, pixelRatio, zoom } = tile;
-  // Canvas shadows are measured in device pixels, whatever the transform.
-  const shadowOffset = 1.3 ** (zoom - 10) * pixelRatio;
+  const { context, palette, zoom } = tile;
+  const step = 0.8 * 1.3 ** (zoom - 10);
   context.save();
-  context.shadowColor = palette.reliefShadow;
-  context.shadowOffsetX = shadowOffset;
-  context.shadowOffsetY = shadowOffset * 1.4;
-  context.shadowBlur = shadowOffset * 2;
-  fillPath(tile, path, palette.relief[level] ?? palette.land);
+  for (let copyIndex = 0; copyIndex < SHADOW_COPY_COUNT; copyIndex += 1) {
+    context.translate(step * 0.7, step);
+    fillPath(tile, path, palette.reliefShadow);
+  }
   context.restore();
+  fillPath(tile, path, palette.relief[level] ?? palette.land);
 }
 
 export function paintShape(tile: TileCanvas, shape: ProjectedShape, path: Path2D): void {

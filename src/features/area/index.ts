@@ -1,2 +1,3 @@
+export { AreaScreen } from './AreaScreen';
 export { countActiveFilters, describeFilters } from './filters';
 export { FiltersSheet } from './FiltersSheet';

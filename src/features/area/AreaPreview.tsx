@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { type MapCircle, MapView } from '@/features/map';
+import { Icon, Text, TextButton } from '@/ui';
+
+/** A still map of `circle`. It takes the height that the screen leaves over. */
+export function AreaPreview({ circle }: { circle: MapCircle }) {
+  const [hasFailed, setHasFailed] = useState(false);
+  return (
+    <View className="mx-4 min-h-[168px] grow overflow-hidden rounded-card bg-inset">
+      {hasFailed ? (
+        <View className="grow items-center justify-center gap-1 p-4">
+          <Icon name="map-outline" size={32} color="muted" />
+          <Text variant="subhead" color="secondary" className="text-center">
+            The map couldn’t load. You can still choose your area.
+          </Text>
+          <TextButton label="Try again" onPress={() => setHasFailed(false)} />
+        </View>
+      ) : (
+        <View className="absolute inset-0" pointerEvents="none">
+          <MapView circle={circle} onFailure={() => setHasFailed(true)} />
+        </View>
+      )}
+    </View>
+  );
+}

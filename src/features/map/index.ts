@@ -1,0 +1,3 @@
+export { MapScreen } from './MapScreen';
+export { MapView } from './MapView';
+export type { MapCircle } from './protocol';

@@ -14,8 +14,7 @@ function LegalScreen({ title, children }: PropsWithChildren<{ title: string }>) 
   return (
     <Screen background="surface">
       <ScreenHeader title={title} />
-      {/* Focusable, so that a hardware keyboard can scroll a page that has no controls. */}
-      <ScrollView tabIndex={0}>
+      <ScrollView>
         <View className="px-4 pt-3" style={{ paddingBottom: insets.bottom + 24 }}>
           {children}
         </View>
@@ -24,10 +23,14 @@ function LegalScreen({ title, children }: PropsWithChildren<{ title: string }>) 
   );
 }
 
+export function DisclaimerText() {
+  return <LegalSections summary={DISCLAIMER_SUMMARY} sections={DISCLAIMER_SECTIONS} />;
+}
+
 export function DisclaimerScreen() {
   return (
     <LegalScreen title="Estimates disclaimer">
-      <LegalSections summary={DISCLAIMER_SUMMARY} sections={DISCLAIMER_SECTIONS} />
+      <DisclaimerText />
     </LegalScreen>
   );
 }

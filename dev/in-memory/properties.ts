@@ -54,6 +54,13 @@ export function buildProperty(overrides: Partial<Property> = {}): Property {
   };
 }
 
+/** Properties whose rank in the stack is their index. */
+export function buildRankedProperties(count: number): Property[] {
+  return Array.from({ length: count }, (_, index) =>
+    buildProperty({ price: 120_000 + index * 100 }),
+  );
+}
+
 const ENERGY_CLASSES: EnergyClass[] = ['C', 'D', 'B', 'E', 'C', 'F', 'A'];
 
 /** Twenty-four varied properties around Ajaccio. */

@@ -2,6 +2,9 @@ import { addEventListener, configure, refresh } from '@react-native-community/ne
 
 import type { NetworkMonitor } from './types';
 
+/** Longer than NetInfo's 15 s probe timeout, because each refresh cancels the running probe. */
+const RECHECK_INTERVAL_MS = 20_000;
+
 export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
   // By default NetInfo probes a Google host with HEAD, and on Android it ignores the URL.
   configure({
@@ -11,12 +14,18 @@ export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
     useNativeReachability: false,
   });
 
+  let lastRecheckAt = -Infinity;
+
   return {
     subscribe: (listener) =>
       addEventListener(({ isInternetReachable }) => {
         // Null means that a probe is still running.
         if (isInternetReachable !== null) listener(isInternetReachable);
       }),
-    recheck: () => void refresh(),
+    recheck() {
+      if (performance.now() - lastRecheckAt < RECHECK_INTERVAL_MS) return;
+      lastRecheckAt = performance.now();
+      void refresh();
+    },
   };
 }

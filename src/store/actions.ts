@@ -7,11 +7,13 @@ import type { QueueEntry } from './records';
 
 export const editQueued = createAction<QueueEntry>('editQueued');
 
-export const editsSettled = createAction<{
+export interface Settlement {
   accepted: QueueEntry[];
   /** Entries that the server will never accept. */
   rejected: QueueEntry[];
-}>('editsSettled');
+}
+
+export const editsSettled = createAction<Settlement>('editsSettled');
 
 /** The two clocks at the same instant, in epoch milliseconds. */
 export const clockCorrected = createAction<{ serverTime: number; deviceTime: number }>(

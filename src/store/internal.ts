@@ -1,5 +1,5 @@
 /** What `@/sync` needs beyond the public interface. Screens do not import this. */
-export { clockCorrected, editsSettled, stackPageReceived } from './actions';
+export { clockCorrected, stackPageReceived } from './actions';
 export { createAppStore } from './createAppStore';
 export { readSignedInUser } from './persistence/read';
 export { ACCOUNT_SUBJECT, type QueueEntry, type SyncedRecord } from './records';
@@ -7,11 +7,10 @@ export type { AppThunk } from './rootReducer';
 export { selectComparableSales } from './selectors/basic';
 
 export { selectBelongsInStack, selectRankedCardIds } from './selectors/stack';
-export { citiesReceived, comparableSalesReceived, propertiesReceived } from './slices/catalogue';
+export { citiesReceived, comparableSalesReceived } from './slices/catalogue';
 export { checkpointReached } from './slices/checkpoints';
-export { recordsReceived } from './slices/confirmed';
 export { attemptEnded, onlineChanged, retryRequested } from './slices/connection';
 export { type SessionEndReason, userReceived } from './slices/session';
 export { stackInvalidated, stackLoadFailed } from './slices/stack';
 export { closeUserState, openUserState } from './thunks/session';
-export { applyServerChange } from './thunks/stack';
+export { receiveProperties, receiveRecords, settleEdits } from './thunks/serverChanges';

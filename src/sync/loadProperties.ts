@@ -2,12 +2,7 @@ import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
 import { LIMITS } from '@/api';
 import { selectDecisions } from '@/store';
-import {
-  applyServerChange,
-  type AppThunk,
-  checkpointReached,
-  propertiesReceived,
-} from '@/store/internal';
+import { type AppThunk, checkpointReached, receiveProperties } from '@/store/internal';
 
 import { callApi } from './callApi';
 
@@ -22,7 +17,7 @@ export const loadProperties =
     for (let offset = 0; offset < propertyIds.length; offset += IDS_PER_REQUEST) {
       const ids = propertyIds.slice(offset, offset + IDS_PER_REQUEST);
       const properties = await dispatch(callApi((api) => api.getProperties(ids)));
-      dispatch(applyServerChange(propertiesReceived(properties)));
+      dispatch(receiveProperties(properties));
     }
   };
 

@@ -1,11 +1,8 @@
-import type { Api, EventResource } from '@/api';
-import { selectDecisionValue } from '@/store';
+import { type Api, type EventResource, hasErrorCode } from '@/api';
 import {
-  applyServerChange,
   type AppThunk,
   checkpointReached,
-  recordsReceived,
-  stackInvalidated,
+  receiveRecords,
   type SyncedRecord,
   userReceived,
 } from '@/store/internal';
@@ -23,26 +20,21 @@ import {
 
 export type UserResource = Exclude<EventResource, 'catalogue'>;
 
-const receiveDecisions =
-  (records: SyncedRecord[]): AppThunk =>
-  (dispatch, getState) => {
-    const before = getState();
-    dispatch(applyServerChange(recordsReceived(records)));
-    // The cached cards are pruned here. Only the server knows the effect on the rest of the stack.
-    const affectsUncachedCards = records.some(
-      ({ subjectId }) =>
-        (selectDecisionValue(before, subjectId) === 'none') !==
-          (selectDecisionValue(getState(), subjectId) === 'none') &&
-        !before.stack.cardIds.includes(subjectId),
-    );
-    if (affectsUncachedCards) dispatch(stackInvalidated());
-  };
+const fetchDecisionPage = async (api: Api, cursor: string | null) => {
+  try {
+    return await api.getDecisions(cursor ?? undefined);
+  } catch (error) {
+    // A cursor that the server no longer accepts would otherwise fail for ever.
+    if (hasErrorCode(error, 'invalid_request')) return api.getDecisions();
+    throw error;
+  }
+};
 
 const pullDecisions: AppThunk<Promise<void>> = async (dispatch, getState) => {
   for (let hasMore = true; hasMore;) {
     const { decisionCursor } = getState().checkpoints;
-    const page = await dispatch(callApi((api) => api.getDecisions(decisionCursor ?? undefined)));
-    dispatch(receiveDecisions(page.items.map(toDecisionRecord)));
+    const page = await dispatch(callApi((api) => fetchDecisionPage(api, decisionCursor)));
+    dispatch(receiveRecords(page.items.map(toDecisionRecord)));
     dispatch(checkpointReached({ decisionCursor: page.nextCursor }));
     hasMore = page.hasMore;
   }
@@ -53,13 +45,13 @@ const pullDecisions: AppThunk<Promise<void>> = async (dispatch, getState) => {
 const pullAccount: AppThunk<Promise<void>> = async (dispatch) => {
   const user = await dispatch(callApi((api) => api.getAccount()));
   dispatch(userReceived(user));
-  dispatch(recordsReceived(toAccountRecords(user)));
+  dispatch(receiveRecords(toAccountRecords(user)));
 };
 
 const createPull =
   (fetchRecords: (api: Api) => Promise<SyncedRecord[]>): AppThunk<Promise<void>> =>
   async (dispatch) => {
-    dispatch(applyServerChange(recordsReceived(await dispatch(callApi(fetchRecords)))));
+    dispatch(receiveRecords(await dispatch(callApi(fetchRecords))));
   };
 
 /** For each resource that an event can name, the thunk that fetches it. */

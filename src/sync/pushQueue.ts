@@ -1,11 +1,10 @@
 import { hasErrorCode, LIMITS } from '@/api';
 import {
-  applyServerChange,
   type AppThunk,
   clockCorrected,
-  editsSettled,
   type QueueEntry,
-  recordsReceived,
+  receiveRecords,
+  settleEdits,
 } from '@/store/internal';
 
 import { callApi } from './callApi';
@@ -30,7 +29,7 @@ const isolateRejectedEntries =
   (batch: Batch): AppThunk<Promise<void>> =>
   async (dispatch) => {
     if (batch.length === 1) {
-      dispatch(applyServerChange(editsSettled({ accepted: [], rejected: batch })));
+      dispatch(settleEdits({ accepted: [], rejected: batch }));
       return;
     }
     const middleIndex = Math.floor(batch.length / 2);
@@ -47,8 +46,8 @@ const pushBatch =
       );
       const accepted = batch.filter(({ subjectId }) => !unknownPropertyIds.includes(subjectId));
       const rejected = batch.filter(({ subjectId }) => unknownPropertyIds.includes(subjectId));
-      dispatch(applyServerChange(editsSettled({ accepted, rejected })));
-      dispatch(applyServerChange(recordsReceived(records)));
+      dispatch(settleEdits({ accepted, rejected }));
+      dispatch(receiveRecords(records));
     } catch (error) {
       if (hasErrorCode(error, 'invalid_request', 'not_found', 'payload_too_large')) {
         return dispatch(isolateRejectedEntries(batch));

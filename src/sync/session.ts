@@ -1,11 +1,10 @@
 import type { Api, Credentials, ProviderCredentials, Registration, Session } from '@/api';
 import { selectSessionEndReason } from '@/store';
 import {
-  applyServerChange,
   type AppThunk,
   openUserState,
   readSignedInUser,
-  recordsReceived,
+  receiveRecords,
   type SyncedRecord,
 } from '@/store/internal';
 
@@ -18,7 +17,7 @@ const startSession =
     api.setToken(token);
     tokenStore.writeToken(token);
     dispatch(openUserState(user));
-    dispatch(applyServerChange(recordsReceived([...toAccountRecords(user), ...records])));
+    dispatch(receiveRecords([...toAccountRecords(user), ...records]));
   };
 
 /** Loads the profile and the area first, so that the user can never edit the defaults over them. */
@@ -51,7 +50,7 @@ export const restoreSession =
     if (token && user) {
       api.setToken(token);
       dispatch(openUserState(user));
-      dispatch(recordsReceived(toAccountRecords(user)));
+      dispatch(receiveRecords(toAccountRecords(user)));
     } else if (token) {
       // The iOS keychain outlives an uninstall, and the storage does not.
       void tokenStore.deleteToken();

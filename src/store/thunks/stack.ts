@@ -1,10 +1,5 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
-import isEqual from 'fast-deep-equal';
-
-import type { AppThunk, RootState } from '../rootReducer';
-import { selectArea, selectProfile } from '../selectors/records';
+import type { AppThunk } from '../rootReducer';
 import { selectBelongsInStack, selectRankedCardIds } from '../selectors/stack';
-import { historyCleared } from '../slices/history';
 import { cardsRemoved, stackRebuilt } from '../slices/stack';
 
 /** Ranks the cached properties at once, and has the server's first page fetched again. */
@@ -24,21 +19,4 @@ export const pruneStack =
       .slice(keepsTopCard ? 1 : 0)
       .filter((cardId) => !selectBelongsInStack(state, state.properties[cardId]));
     if (removedIds.length > 0) dispatch(cardsRemoved(removedIds));
-  };
-
-/**
- * Dispatches an action that carries the server's data, then brings the stack in line with it.
- * The top card stays, because it may be under the user's thumb.
- */
-export const applyServerChange =
-  (action: UnknownAction): AppThunk =>
-  (dispatch, getState) => {
-    const before = getState();
-    dispatch(action);
-    const hasChanged = (select: (state: RootState) => unknown) =>
-      !isEqual(select(before), select(getState()));
-
-    if (hasChanged(selectArea)) dispatch(historyCleared());
-    const needsRanking = hasChanged(selectArea) || hasChanged(selectProfile);
-    dispatch((needsRanking ? rebuildStack : pruneStack)({ keepsTopCard: true }));
   };

@@ -127,10 +127,11 @@ def parse_line(line: str) -> RawListing:
 
 def _split_fields(line: str) -> list[str]:
     # Values cannot contain a double quote, so a quoted separator is never part of a value.
-    fields = line.removesuffix("!#").removeprefix('"').removesuffix('"').split('"!#"')
+    content = line.removesuffix("!#").removeprefix('"').removesuffix('"')
+    fields = content.split('"!#"', _FIELD_COUNTS.stop)
     if len(fields) not in _SPECIFIED_FIELD_COUNTS:
         # Some values may lack their quotes.
-        fields = [field.strip('"') for field in line.split("!#")]
+        fields = [field.strip('"') for field in line.split("!#", _FIELD_COUNTS.stop)]
     if len(fields) not in _FIELD_COUNTS:
         detail = f"{len(fields)} fields separated by '!#', where Poliris 4.12 has 334"
         raise SkippedRowError(SkipReason.MALFORMED_ROW, detail)

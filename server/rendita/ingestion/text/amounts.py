@@ -10,51 +10,62 @@ _MAXIMUM_ANNUAL_AMOUNT = 50_000
 
 _PAYMENTS_PER_YEAR = {"monthly": 12, "quarterly": 4, "half_yearly": 2, "yearly": 1}
 _PERIOD = re.compile(
-    r"\b(?:(?P<quarterly>trim(?:estr[a-z]{1,10})?|(?:3|trois) mois)"
+    r"\b(?:(?P<quarterly>trim(?:estr[a-z]{1,10})?|(?<=/)t|(?:3|trois) mois)"
     r"|(?P<half_yearly>semestr[a-z]{1,10}|(?:6|six) mois)"
     r"|(?P<monthly>mois|mens(?:uel[a-z]{0,6})?|(?<=/)m)"
     r"|(?P<yearly>an|(?<=/)ans|annees?|annuel[a-z]{0,6}))\b"
 )
+# What can stand between an amount and its period: "75 eur (eau comprise) environ par mois".
 _PERIOD_PREFIX = re.compile(
-    r"(?: ?(?:\((?![^()]{0,5}(?:an|mois|mens|trim))[^()\d]{1,40}\)|[/(,]|l'"
-    r"|(?:par|environ|env|ttc|en moyenne|seulement|a|le|au|tous les|chaque)\b)){0,4} ?"
+    r"(?: ?(?:\((?![^()]{0,5}(?:an|mois|mens|trim))[^()\d]{1,40}\)|[/(,]|l'|(?:par|p|environ|env"
+    r"|ttc|cc|en moyenne|seulement|a|le|au|sur|pour|tous les|chaque)\b)){0,4} ?"
 )
 
 _NUMBER = (
-    r"(?<![\d/])(?<!\d[.,])(?P<integer>\d{1,3}[ .,]\d{3}|\d{1,6})"
+    r"(?<![\d/])(?<!\d[.,])(?P<integer>\d{1,3}[ .,']\d{3}|\d{1,6})"
     r"(?:[.,](?P<fraction>\d{1,2}))?(?!\d|[ .,]\d{3}\b)"
 )
 _CURRENCY = r"(?P<currency> ?(?:euros?|eur|e)\b)"
 _YEAR = r"20[12]\d(?:[/-]20[12]\d)?\b(?![.,]\d| ?(?:euros?|eur|e)\b| ?(?:/|par) ?an)"
+# An amount that follows one of these words no longer belongs to the label.
 _OTHER_SUBJECT = (
-    r"\b(?:taxe|tf|foncier|charges|loyer|loue|prix|honoraire|vendeur(?! ?:)|acquereur|habitation"
-    r"|energ|depense|travaux|revenu|rapport|exoner|fonds|garage|parking)"
+    r"\b(?:taxe(?! d'ordures| d'enlevement)|tf|foncier|charges|loyer|loue|prix|honoraire|acquereur"
+    r"|habitation|energ|depense|(?<!fonds )travaux|ravalement|revenu|rapport|exoner|vendu\b"
+    r"|(?<!du )(?:garage|parking))"
 )
+# A parenthesis is passed over whole, unless it holds the amount: "faibles charges (40 eur/mois)".
+_ASIDE = r"\([^()\d]{0,80}\)|\([^()]{0,80}\)(?= ?(?:[:=\d]|de |est |sont ))"
+# The group is atomic, since both its alternatives can consume a parenthesis.
+_GAP = rf"(?P<gap>(?>{_ASIDE}|{_YEAR}|(?!{_OTHER_SUBJECT})\D){{0,110}}?)"
 _AMOUNT_AFTER_LABEL = re.compile(
-    rf"(?P<gap>(?:\([^()]{{0,60}}\)|{_YEAR}|(?!{_OTHER_SUBJECT})[^\d]){{0,70}}?)(?!{_YEAR})"
-    rf"{_NUMBER}{_CURRENCY}?+(?! ?(?:%|m2|ans\b|lots|de (?:charges|taxe|loyer|foncier)))"
+    rf"{_GAP}(?!{_YEAR}){_NUMBER}{_CURRENCY}?+"
+    r"(?! ?(?:%|m2|ans\b|lots|de (?:charges|taxe|loyer|foncier)))"
 )
 _AMOUNT_BEFORE_LABEL = re.compile(
-    rf"{_NUMBER}{_CURRENCY}?(?P<gap>(?: ?/ ?| par | )(?:[a-z]{{2,13}} ){{0,2}}?)(?:de|d') ?$"
+    rf"{_NUMBER}{_CURRENCY}?(?P<gap>(?: ?/ ?| par | )(?:[a-z]{{2,13}} ){{0,2}}?)(?:de |d')$"
 )
-_INTRODUCTION = re.compile(r"\b(?:montant|budget|cout|total|estimation)[a-z' ]{1,45}$")
-_SHORT_GAP = re.compile(r"(?:[a-z' ]|20\d\d){0,35}[ :=]{1,3}")
+_INTRODUCTION = re.compile(r"\b(?:montant|budget|cout|total|estimation|quote part)[a-z' ]{1,45}$")
+# A number without a currency must follow its label closely.
+_SHORT_GAP = re.compile(r"(?:[a-z' ]|20\d\d){0,35}[ :=]{1,3}(?:eur )?")
 
 _PROPERTY_TAX = Phrase(
-    ("fonci", "fonc ", "tf"),
-    r"(?:taxes?|impots?) fonc(?:iere?s?)?|tf|foncier(?= ?(?:annuel |20\d\d )?(?:[:=]|de \d|\d))",
+    ("fonc", "tf"),
+    r"(?:taxes?|impots?) fonc(?:iere?s?)?|tf|(?<=eur de )foncier"
+    r"|foncier(?= ?(?:annuel |20\d\d )?(?:[:=]|de \d|\d))",
     not_after=r"\b(?:deficit|revenus?|hors|charges et(?: de| la)?) $",
 )
 _CHARGES = Phrase(
-    ("charge", "quote part", "frais de copro"),
-    r"charges|charge(?= (?:de copro|annuel|mensuel|trimestr))|quote part|frais de copro[a-z]{0,6}",
+    ("charge", "quote part", "frais de copro", "budget prev", "appel"),
+    r"charges|charge(?= (?:de copro|annuel|mensuel|trimestr))|quote part|frais de copro[a-z]{0,6}"
+    r"|budget previsionnel|appels? de fonds",
     not_after=r"\b(?:hors|honoraires?|a la|aux) $",
-    not_before=r" (?:comprises|incluses|locati|locataire|recuperables|en sus|deductibles"
-    r"|d'electricite|d'eau|de chauffage|et (?:la |de )?taxe)",
+    not_before=r" (?:(?:comprises|incluses)(?! (?:l')?eau| chauffage)|vendeur|locati|recuperables"
+    r"|locataire|en sus|deductibles|d'electricite|d'eau|de chauffage|et (?:la |de )?taxe)",
 )
 _NO_CHARGES = Phrase(
     ("charge",),
-    r"(?:sans|pas de|aucunes?|zero|ni|absence de) (?:aucune )?charges?",
+    r"(?:sans|pas de|aucunes?|zero|ni|absence de) (?:aucune )?charges?"
+    r"|charges(?: de copro[a-z]{0,6}| annuelles| mensuelles){0,2} ?: ?(?:aucune|neant|0 ?eur)",
     not_after=r"\b(?:loyer|loue|presque|quasi)",
     not_before=r" (?!de copro|ni |et |a prevoir|a payer|car |mensuelle|annuelle)[a-z]",
 )

@@ -10,7 +10,8 @@ from dataclasses import dataclass
 
 from rendita.ingestion.text.sentences import find_sentence_spans
 
-_CONTEXT_LENGTH = 100
+_PRECEDING_LENGTH = 100
+_FOLLOWING_LENGTH = 160
 
 ADVERB = r"(?:[a-z]{3,12}ment|deja|tout|toute|tous|encore|aussi|bien|toujours|tres)"
 
@@ -20,26 +21,37 @@ _LINKING_WORDS = (
     rf"(?:(?:{ADVERB}|de|du|des|une?|le|la|les|en|a|au|se|y|sous|pour|est|sont|soit|etre|ete"
     r"|avoir|faire|eu|besoin|gros|grands?|lourds?|petits?|moindres?|autres?|importants?"
     r"|necessaire|prevoir|mettre|vendue?s?|vendre|vente|proposee?|achat|acheter|acquerir"
-    r"|acquisition|contrat|obligation|contraintes?|soumise?|liee?) |[dl]')"
+    r"|acquisition|contrat|obligation|soumise?|liee?|type|frais|travail|\([a-z]{3,12}\)"
+    r"|[a-z]{3,20} ou) |[dl]')"
 )
 _NEGATION = re.compile(
     r"\b(?:aucune?s?|sans|pas|ni|non|nul|zero|0|jamais|rien|absence|hors|libre de|peu"
+    r"|inutile|fini|evit[a-z]{1,3}|^ ?plus"
     rf"|n(?:e |')(?:y )?[a-z]{{1,12}} plus) {_LINKING_WORDS}{{0,5}}$"
 )
-_HYPOTHESIS_OR_PAST = re.compile(
-    r"\b(?:possibilites?|possible|peut|peuvent|pourr[a-z]{1,5}|pouvant|pouvez|susceptibles?"
-    r"|eventuel[a-z]{0,6}|potentiellement|option|serai(?:en)?t|si|une fois|en cas|apres|ne soit"
-    r"|avant|anciennement|precedemment|auparavant|autrefois"
-    r"|etai(?:en)?t|(?:a|ont) (?:[a-z]{3,9} )?ete(?= loue| occupe))"
-    rf" (?:: )?{_LINKING_WORDS}{{0,5}}(?:lou(?:er|ee?s?) [^,]{{0,60}})?$"
+_HYPOTHESIS = (
+    r"possibilites?|(?<!visite )possible|peut|peuvent|pourr[a-z]{1,5}|pouvant|pouvez|susceptibles?"
+    r"|eventuel[a-z]{0,6}|potentiellement|bientot|serai(?:en)?t|si|une fois|en cas|apres|avant"
+    r"|ne soit"
 )
+_PAST = (
+    r"anciennement|precedemment|auparavant|autrefois"
+    r"|etai(?:en)?t(?: jusqu'(?:a present|ici|alors))?"
+    r"|(?:a|ont) (?:[a-z]{3,9} )?ete(?= loue| occupe)"
+)
+# The terms of a letting share its status: "etait loue 600 eur en meuble" is not furnished.
+_HYPOTHESIS_OR_PAST = re.compile(
+    rf"\b(?:{_HYPOTHESIS}|{_PAST}) (?:: )?{_LINKING_WORDS}{{0,5}}(?:lou(?:er|ee?s?) [^,]{{0,60}})?$"
+)
+# Words after a phrase that withdraw it: "vendu meuble ou non", "sous offre : non".
 _RETRACTION = re.compile(
-    r" ?[(,:]? ?(?:(?:est|sont|egalement|aussi|de vente|a ete) ){0,2}"
+    r" ?[(,:]? ?(?:(?:est|sont|egalement|aussi|de vente|a ete|puis|mais) ){0,2}"
     r"(?:possibles? ?(?:$|[,)]|sur|en|si|avec|selon|pour|moyennant)|envisageable|en option"
     r"|sur demande|si (?:besoin|souhait|vous)|ou (?:non|pas|vide|libre|nu|meuble|loue)"
-    r"|annule|caduc|caduque|resilie|expire|tombe)"
+    r"|annule|caduc|caduque|resilie|expire|tombe|virtuel)"
     r"| ?[:=] ?(?:non|aucun|neant)e?s? ?(?:$|[,/-])"
 )
+# "proche d'une residence etudiante" describes the neighborhood.
 _PROXIMITY = re.compile(
     r"\b(?:proches?|proximite|pres|a cote|face|deux pas|non loin|voisine?|vue sur|minutes?|metres)"
     r"\b(?:(?!\bdans\b|\bau sein\b|\ben\b|\bavec\b)[^,:]){0,40}$"
@@ -72,9 +84,9 @@ class Mention:
 class Phrase:
     """A pattern of whole words, with the contexts in which it means something else.
 
-    Each match must contain one of `keywords`: only their sentences are searched, which is far
-    faster than running the pattern over the whole text. `not_after` is searched in the preceding
-    context, and `not_before` is matched at the start of the following context.
+    A word of each match must start with one of `keywords`: only their sentences are searched,
+    which is far faster than running the pattern over the whole text. `not_after` is searched in
+    the preceding context, and `not_before` is matched at the start of the following context.
     """
 
     def __init__(
@@ -91,11 +103,14 @@ class Phrase:
         self._not_before = re.compile(not_before) if not_before else None
 
     def find_mentions(self, text: str) -> Iterator[Mention]:
-        spans = {span for keyword in self._keywords for span in find_sentence_spans(text, keyword)}
+        spans: set[tuple[int, int]] = set()
+        for keyword in self._keywords:
+            if keyword in text:
+                spans.update(find_sentence_spans(text, keyword))
         for start, end in sorted(spans):
             for match in self._pattern.finditer(text, start, end):
-                before = text[max(start, match.start() - _CONTEXT_LENGTH) : match.start()]
-                after = text[match.end() : min(end, match.end() + _CONTEXT_LENGTH)]
+                before = text[max(start, match.start() - _PRECEDING_LENGTH) : match.start()]
+                after = text[match.end() : min(end, match.end() + _FOLLOWING_LENGTH)]
                 if self._not_after and self._not_after.search(before):
                     continue
                 if self._not_before and self._not_before.match(after):

@@ -4,11 +4,12 @@ from rendita.enums import SaleRestriction
 from rendita.ingestion.text.phrases import Phrase
 
 _UNDER_OFFER = Phrase(
-    ("sous offre", "offre accept", "offre en cours", "offre a ", "offre d'", "compromis", "promes"),
-    r"sous (?:offres?|compromis|promesse)"
+    ("sous o", "compromis", "promesse", "accepte", "signe", "en cours", "offre d'achat"),
+    r"sous (?:offres?|compromis|promesse|option)|fait l'objet d'une offre d'achat"
     r"|(?:offre|compromis|promesse)(?: d'achat| de vente)?(?: (?:a ete|est|deja|vient d'etre)){0,2}"
     r" (?:acceptee?|signee?|en cours)",
-    not_after=r"\b(?:des|lorsque|quand|sous reserve|jusqu'a|apres|une fois)\b[^,:]{0,20}$",
+    not_after=r"\b(?:des|lorsque|quand|sous reserve|jusqu'a|apres|une fois)\b[^,:]{0,20}$"
+    r"|\b(?:toute|chaque) $",
     not_before=r" de pret|.{0,25}\b(?:frais de notaire|remise|offerts?)\b",
 )
 
@@ -20,21 +21,21 @@ _AGENCY_SERVICES = (
 )
 _RESTRICTION_PHRASES = {
     SaleRestriction.LIFE_ANNUITY: Phrase(
-        ("viager", "bouquet", "rente", "droit d'usage"),
+        ("viager", "bouquet", "rente mens", "droit d'usage"),
         r"viagere?s?|bouquet(?= ?(?:fai|hai|de|:)? ?:? ?\d[\d .]{3})|droit d'usage et d'habitation"
         r"|bouquet (?:et|\+|sans) rente|rente mensuelle(?= ?(?:de|:)? ?\d)",
-        not_after=_AGENCY_SERVICES,
+        not_after=rf"{_AGENCY_SERVICES}|\busufruit $",
     ),
     SaleRestriction.BARE_OWNERSHIP: Phrase(
         ("nue pro", "nu pro", "usufruit", "demembre"),
         r"nue? propriete|nue pro"
         r"|(?:reserve|conserve|conservant|garde)(?:nt|ra)? (?:d'|l'|son )usufruit"
-        r"|usufruit (?:temporaire|reserve|conserve|locatif)|demembrement",
+        r"|usufruit (?:viager|temporaire|reserve|conserve|locatif)|demembrement",
         not_after=_AGENCY_SERVICES,
     ),
     SaleRestriction.DEFERRED_SALE: Phrase(
         ("a terme",),
-        r"(?:vente|vendue?|achat) (?:occupee? |libre )?a terme",
+        r"(?:vente|vendue?|achat|paiement) (?:occupee? |libre )?a terme",
         not_after=_AGENCY_SERVICES,
     ),
     SaleRestriction.AUCTION: Phrase(
@@ -46,14 +47,17 @@ _RESTRICTION_PHRASES = {
 }
 
 _MANAGED_RESIDENCE = Phrase(
-    ("residence", "ehpad", "bouvard", "lmnp", "hotel"),
-    r"residences? (?:(?:de|pour|avec) )?(?:services?|tourisme|etudiante?s?|seniors?|hoteliere"
-    r"|d'affaires|medicalisee|geree(?! (?:par|en) (?:un |le )?(?:syndic|copro|benevol)))"
-    r"|ehpad|censi bouvard|lmnp gere|appart'? ?hotel",
+    ("residence", "ehpad", "bouvard", "lmnp", "hotel", "apparthotel", "garanti", "exploit"),
+    r"residences? (?:(?:de|pour|avec) )?(?:services?(?! de)|tourisme|etudiante?s?|seniors?"
+    r"|hoteliere|d'affaires|medicalisee"
+    r"|geree(?! (?:par|en) (?:un |le )?(?:syndic|copro|benevol)))"
+    r"|ehpad|censi bouvard|lmnp gere|appart'? ?hotel"
+    r"|loyers? (?:[a-z]{2,10} ){0,2}garantis? par (?:le |l'|un )(?:gestionnaire|exploitant)"
+    r"|exploitee? par (?:[a-z&]{1,15} ){1,4}sous bail",
     not_after=r"\b(?:ideale?|parfaite?)(?: pour| en)? (?:une? )?$|\b(?:ancien(?:ne)?|ex) $",
 )
 _COMMERCIAL_LEASE = Phrase(
-    ("bail commercial", "baux commerciaux"),
+    ("commercia",),
     r"bail commercial|baux commerciaux",
     not_after=r"\b(?:local|locaux|murs|boutique|commerce|bureaux|restaurant)\b"
     r"|\b(?:sortie? d[ue]|fin du|ancien) $",

@@ -16,18 +16,17 @@ _REPLACEMENTS = {
     "\N{EN DASH}": " - ",
     "\N{EM DASH}": " - ",
     "•": "\n",
-    "œ": "oe",
     "\r": "\n",
     "\t": " ",
     "*": " ",
-    "t.f.": "tf",
+    "_": " ",
 }
 _HYPHEN_IN_WORD = re.compile(r"-(?<=[a-z]-)(?=[a-z])")
 _ABBREVIATION_PERIOD = re.compile(
     r"\.(?:(?<=\benv\.)|(?<=\bapprox\.)|(?<=\bcopro\.)|(?<=\bfonc\.)|(?<=\bmens\.)|(?<=\btrim\.))"
 )
 _SENTENCE_END = re.compile(r"[.!?;|](?!(?<=\d\.)\d)")
-_REPEATED_SPACES = re.compile(r"  +")
+_REPEATED_SPACES = re.compile(r"   *")
 _VALUE_ON_NEXT_LINE = re.compile(r": ?\n[ \n]{0,4}(?=\d)")
 
 
@@ -42,19 +41,23 @@ def simplify_text(text: str) -> str:
     Tags are removed by pattern because an HTML parser would cost more than all the rules
     together, and the result is never stored or displayed.
     """
-    text = _CHARACTER_REFERENCE.sub(lambda match: html.unescape(match.group()), text).lower()
-    text = _INLINE_TAG.sub(" ", _BLOCK_TAG.sub("\n", text))
+    text = _CHARACTER_REFERENCE.sub(lambda match: html.unescape(match.group()), text)
     for symbol, replacement in _REPLACEMENTS.items():
         text = text.replace(symbol, replacement)
-    text = _HYPHEN_IN_WORD.sub(" ", convert_to_ascii(text))
+    text = convert_to_ascii(text).lower().replace("t.f.", "tf")
+    text = _INLINE_TAG.sub(" ", _BLOCK_TAG.sub("\n", text))
+    text = _HYPHEN_IN_WORD.sub(" ", text)
     text = _SENTENCE_END.sub("\n", _ABBREVIATION_PERIOD.sub(" ", text))
     return _VALUE_ON_NEXT_LINE.sub(": ", _REPEATED_SPACES.sub(" ", text))
 
 
 def find_sentence_spans(text: str, keyword: str) -> Iterator[tuple[int, int]]:
-    """Yield the start and end index of each line of `text` that contains `keyword`."""
+    """Yield the start and end index of each line in which a word starts with `keyword`."""
     end = 0
     while (keyword_index := text.find(keyword, end)) != -1:
+        if text[keyword_index - 1 : keyword_index].isalpha():
+            end = keyword_index + 1
+            continue
         start = text.rfind("\n", 0, keyword_index) + 1
         end = text.find("\n", keyword_index)
         if end == -1:

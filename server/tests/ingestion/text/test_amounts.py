@@ -23,6 +23,8 @@ from rendita.ingestion.text.extraction import extract_facts
         ("Charges 80 €/mois, taxe foncière 640 €", 640),
         ("Impôts fonciers : 615 €", 615),
         ("Foncier : 560 €", 560),
+        ("Taxe foncière (TEOM de 120 € incluse) : 900 €", 900),
+        ("Taxe foncière de l'appartement et du garage : 900 €", 900),
         ("TF 2024 : 310 €", 310),
         ("T.F. : 310 €", 310),
         ("Taxe fonc. 475 €", 475),
@@ -81,6 +83,10 @@ def test_other_numbers_are_not_a_property_tax(text):
         ("Taxe foncière 700 € par an, charges 70 € par mois", 840),
         ("Pas de charges de copropriété", 0),
         ("Aucune charge.", 0),
+        ("Quote-part annuelle de charges 720 €", 720),
+        ("Charges de copropriété : aucune", 0),
+        ("Appel de fonds trimestriel : 300 €", 1200),
+        ("Charges annuelles déclarées par le vendeur de 1200 €", 1200),
     ],
 )
 def test_charges_are_read_in_euros_a_year(text, expected):
@@ -101,6 +107,8 @@ def test_charges_are_read_in_euros_a_year(text, expected):
         "Faibles charges, loyer possible de 700 € par mois",
         "Faibles charges, dépenses d'énergie de 600 € par an",
         "Pas de charges excessives",
+        "Faibles charges, ravalement voté de 3000 € par an",
+        "Charges " + "()" * 60,
         "Honoraires sans charge pour l'acquéreur",
     ],
 )

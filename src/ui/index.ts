@@ -2,6 +2,7 @@ export * from './Badge';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './ConfirmationSheet';
 export * from './CountBadge';
 export * from './EmptyState';
 export * from './FormLayout';

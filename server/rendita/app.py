@@ -81,8 +81,7 @@ def create_app(
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         # The interactive pages would load their scripts from a third party.
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
     )
     app.state.engine = create_database_engine(settings.database_url)
     app.state.transactions = Transactions(sessionmaker(app.state.engine, expire_on_commit=False))

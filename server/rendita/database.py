@@ -1,13 +1,15 @@
 from typing import Any
 
-from sqlalchemy import Engine, create_engine, make_url
+from sqlalchemy import Engine, Result, create_engine, make_url
 
-# Keepalives notice within a minute that the database's host has vanished.
 CONNECTION_OPTIONS: dict[str, Any] = {
     "connect_timeout": 3,
+    # Keepalives notice within a minute that the database's host has vanished.
     "keepalives_idle": 30,
     "keepalives_interval": 10,
     "keepalives_count": 3,
+    # The generic plan of a prepared statement can neither fold constants nor use their values.
+    "prepare_threshold": None,
 }
 POOL_SIZE = 10
 POOL_OVERFLOW = 2
@@ -26,3 +28,9 @@ def create_database_engine(database_url: str) -> Engine:
         hide_parameters=True,
         connect_args=CONNECTION_OPTIONS,
     )
+
+
+def read_dictionaries(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
+    """Return the rows as plain dictionaries, which Pydantic validates many times faster."""
+    names = list(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result.all()]

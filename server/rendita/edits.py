@@ -1,17 +1,17 @@
 """Conflict resolution for edits made on several devices: the newest time wins."""
 
-from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
 from typing import Annotated, Any, TypeVar
 from uuid import UUID
 
 from pydantic import AfterValidator, AwareDatetime, Field
-from sqlalchemy import Row, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from rendita.accounts.sessions import Principal
+from rendita.database import read_dictionaries
 from rendita.errors import ApiError, ErrorCode, ErrorResponse
 from rendita.events.publisher import publish_event
 from rendita.events.schemas import EventResource
@@ -84,5 +84,6 @@ def save_newest_edit(
 
 def list_user_records(
     session: Session, model: type[UserRecord], user_id: UUID
-) -> Sequence[Row[Any]]:
-    return session.execute(select(model.__table__).where(model.user_id == user_id)).all()
+) -> list[dict[str, Any]]:
+    query = select(model.__table__).where(model.user_id == user_id)
+    return read_dictionaries(session.execute(query))

@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from rendita.accounts.sessions import Principal
+from rendita.database import read_dictionaries
 from rendita.decisions.schemas import DecisionPage, DecisionUpdate
 from rendita.edits import announce_edit
 from rendita.events.schemas import EventResource
@@ -46,16 +47,17 @@ def save_decisions(
 
 
 def list_decision_changes(session: Session, user_id: UUID, after_revision: int) -> DecisionPage:
-    rows = session.execute(
+    result = session.execute(
         select(Decision.__table__)
         .where(Decision.user_id == user_id, Decision.revision > after_revision)
         .order_by(Decision.revision)
         .limit(PAGE_SIZE + 1)
-    ).all()
+    )
+    rows = read_dictionaries(result)
     page_rows = rows[:PAGE_SIZE]
     return DecisionPage(
         items=page_rows,
-        next_cursor=str(page_rows[-1].revision if page_rows else after_revision),
+        next_cursor=str(page_rows[-1]["revision"] if page_rows else after_revision),
         has_more=len(rows) > PAGE_SIZE,
         server_time=datetime.now(UTC),
     )

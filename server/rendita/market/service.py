@@ -1,9 +1,10 @@
 from statistics import median
+from typing import Any
 
-from sqlalchemy import func, literal, null, or_, select
+from sqlalchemy import Label, func, literal, null, or_, select
 from sqlalchemy.orm import Session
 
-from rendita.geography import build_distance_km
+from rendita.geography import build_angle_cosine, convert_cosine_to_km
 from rendita.ingestion.estimates import MIN_SAMPLE_COUNT
 from rendita.market.schemas import ComparableSale, ComparableSalePage, MarketQuery, MarketStat
 from rendita.models import market
@@ -43,25 +44,24 @@ def _find_comparable_sales(session: Session, subject: Property) -> list[Comparab
     surface_m2 = subject.surface_m2
     if surface_m2 is None:
         return []
-    is_in_municipality = Sale.city_code == subject.city_code
-    if subject.is_position_approximate:
-        distance_km, is_locatable = null().label("distance_km"), is_in_municipality
-    else:
-        distance_km = build_distance_km(
+    is_locatable = Sale.city_code == subject.city_code
+    angle_cosine: Label[Any] = null().label("angle_cosine")
+    if not subject.is_position_approximate:
+        angle_cosine = build_angle_cosine(
             Sale.lat, Sale.lon, literal(subject.lat), literal(subject.lon)
-        ).label("distance_km")
-        is_locatable = or_(Sale.lat.is_not(None), is_in_municipality)
+        ).label("angle_cosine")
+        is_locatable = or_(is_locatable, Sale.lat.is_not(None))
     latest_sale_date = select(func.max(Sale.sold_on)).correlate(None).scalar_subquery()
     tolerance_m2 = surface_m2 * COMPARABLE_SURFACE_TOLERANCE
     query = (
-        select(Sale, distance_km)
+        select(Sale, angle_cosine)
         .where(
             Sale.type == subject.type,
             Sale.surface_m2.between(surface_m2 - tolerance_m2, surface_m2 + tolerance_m2),
             Sale.sold_on > latest_sale_date - func.make_interval(0, COMPARABLE_PERIOD_MONTHS),
             is_locatable,
         )
-        .order_by(distance_km.nulls_last(), Sale.sold_on.desc(), Sale.id)
+        .order_by(angle_cosine.desc().nulls_last(), Sale.sold_on.desc(), Sale.id)
         .limit(MAX_COMPARABLE_SALES)
     )
     return [
@@ -71,7 +71,7 @@ def _find_comparable_sales(session: Session, subject: Property) -> list[Comparab
             rooms=sale.rooms,
             price=sale.price,
             price_m2=sale.price / sale.surface_m2,
-            distance_km=None if distance is None else round(distance, 1),
+            distance_km=None if cosine is None else round(convert_cosine_to_km(cosine), 1),
         )
-        for sale, distance in session.execute(query)
+        for sale, cosine in session.execute(query)
     ]

@@ -2,10 +2,11 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from rendita.cities.directory import load_cities
+from rendita.database import read_dictionaries
 from rendita.errors import NotFoundError
 from rendita.models import catalogue
 from rendita.properties.schemas import Property, PropertyMarket
@@ -20,11 +21,11 @@ def get_property(session: Session, property_id: UUID) -> Property:
 
 def list_properties(session: Session, property_ids: Sequence[UUID]) -> list[Property]:
     query = select(catalogue.Property.__table__).where(catalogue.Property.id.in_(property_ids))
-    rows = session.execute(query).mappings()
+    rows = read_dictionaries(session.execute(query))
     return [Property.model_validate(build_property_fields(row)) for row in rows]
 
 
-def build_property_fields(row: RowMapping) -> dict[str, Any]:
+def build_property_fields(row: dict[str, Any]) -> dict[str, Any]:
     """Return the fields of the `Property` schema for a row of the properties table."""
     market = None
     if row["market_median_price_m2"] is not None:

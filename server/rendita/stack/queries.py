@@ -4,14 +4,17 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
+from pydantic.alias_generators import to_camel
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
     Double,
     Select,
+    Text,
     and_,
     any_,
     bindparam,
+    cast,
     exists,
     func,
     or_,
@@ -21,11 +24,11 @@ from sqlalchemy import (
 
 from rendita.cities.directory import load_cities
 from rendita.enums import PropertyStatus
-from rendita.geography import build_distance_km
+from rendita.geography import build_angle_cosine, convert_km_to_cosine, convert_km_to_lat_degrees
 from rendita.models.catalogue import Property
 from rendita.models.user_data import Decision, DecisionValue, TaxRegime
 from rendita.schemas import MAX_PRICE
-from rendita.stack.schemas import StackFilters
+from rendita.stack.schemas import Pin, StackFilters
 from rendita.stack.score import build_rank
 
 PAGE_SIZE = 30
@@ -35,11 +38,14 @@ IS_ACTIVE = Property.status == PropertyStatus.ACTIVE
 
 def build_filter_parameters(user_id: UUID, filters: StackFilters) -> dict[str, Any]:
     city = load_cities()[filters.city_code]
+    radius_degrees = convert_km_to_lat_degrees(filters.radius_km)
     return {
         "user_id": user_id,
         "center_lat": city.lat,
         "center_lon": city.lon,
-        "radius_km": filters.radius_km,
+        "min_lat": city.lat - radius_degrees,
+        "max_lat": city.lat + radius_degrees,
+        "min_angle_cosine": convert_km_to_cosine(filters.radius_km),
         "types": filters.types,
         "shows_under_offer": not filters.hide_under_offer,
         "shows_renovation": not filters.hide_renovation,
@@ -48,16 +54,14 @@ def build_filter_parameters(user_id: UUID, filters: StackFilters) -> dict[str, A
 
 
 def _build_stack_condition() -> ColumnElement[bool]:
-    distance_km = build_distance_km(
+    angle_cosine = build_angle_cosine(
         Property.lat,
         Property.lon,
         bindparam("center_lat", type_=Double),
         bindparam("center_lon", type_=Double),
     )
-    is_decided = exists().where(
-        Decision.user_id == bindparam("user_id"),
-        Decision.property_id == Property.id,
-        Decision.value != DecisionValue.NONE,
+    decided_ids = select(Decision.property_id).where(
+        Decision.user_id == bindparam("user_id"), Decision.value != DecisionValue.NONE
     )
     return and_(
         IS_ACTIVE,
@@ -65,16 +69,23 @@ def _build_stack_condition() -> ColumnElement[bool]:
         or_(bindparam("shows_under_offer"), ~Property.under_offer),
         or_(bindparam("shows_renovation"), ~Property.needs_renovation),
         Property.price <= bindparam("max_price"),
-        distance_km <= bindparam("radius_km"),
-        ~is_decided,
+        # The band of latitudes rejects most rows before any trigonometry.
+        Property.lat.between(bindparam("min_lat"), bindparam("max_lat")),
+        angle_cosine >= bindparam("min_angle_cosine"),
+        # NOT IN is always a hash lookup. NOT EXISTS becomes a nested loop that takes seconds
+        # when the planner expects few decisions and the user has thousands.
+        Property.id.not_in(decided_ids),
     )
 
 
 IS_IN_STACK = _build_stack_condition()
 COUNT_QUERY = select(func.count()).select_from(Property).where(IS_IN_STACK)
-PINS_QUERY = select(
-    Property.id, Property.lat, Property.lon, Property.price, Property.market_gap_pct
-).where(IS_IN_STACK)
+_PINS = (
+    select(*[getattr(Property, name).label(to_camel(name)) for name in Pin.model_fields])
+    .where(IS_IN_STACK)
+    .subquery("pins")
+)
+PINS_JSON_QUERY = select(cast(func.json_agg(_PINS.table_valued()), Text))
 HAS_ACTIVE_PROPERTY_QUERY = select(exists().where(IS_ACTIVE))
 
 

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from rendita.accounts.dependencies import CurrentPrincipal
 from rendita.stack import service
@@ -25,9 +25,10 @@ def count_stack(
     return StackCount(total_count=service.count_stack(session, principal.user_id, filters))
 
 
-@router.get("/pins")
+@router.get("/pins", response_model=PinPage)
 def list_stack_pins(
     session: DatabaseSession, principal: CurrentPrincipal, filters: Annotated[StackFilters, Query()]
-) -> PinPage:
+) -> Response:
     """Return the whole stack as compact rows for the map, in any order."""
-    return service.list_pins(session, principal.user_id, filters)
+    page = service.render_pin_page(session, principal.user_id, filters)
+    return Response(page, media_type="application/json")

@@ -2,7 +2,16 @@
 
 import math
 
-from sqlalchemy import ColumnElement, Double, and_, bindparam, case, cast, func
+from sqlalchemy import (
+    ColumnElement,
+    Double,
+    and_,
+    bindparam,
+    case,
+    func,
+    literal_column,
+    type_coerce,
+)
 
 from rendita.enums import EnergyClass
 from rendita.models.catalogue import Property
@@ -16,8 +25,11 @@ FULL_CASH_FLOW = 500.0
 MARKET_GAP_POINTS = 20.0
 FULL_MARKET_GAP_PCT = 20.0
 ENERGY_POINTS = 10.0
-ENERGY_CLASSES_WORST_FIRST = [EnergyClass(letter) for letter in "GFEDCBA"]
+ENERGY_CLASSES_BEST_FIRST = [EnergyClass(letter) for letter in "ABCDEF"]
 FURNISHED_TAXABLE_SHARE = 0.5
+
+ZERO = literal_column("0.0", Double)
+RENT = type_coerce(Property.est_rent_monthly, Double)
 
 UNSCORED_RANK = -1.0
 """Sorts a property without a score after all others."""
@@ -51,17 +63,9 @@ def round_score(rank: float) -> int | None:
 
 def build_rank(regime: TaxRegime) -> ColumnElement[float]:
     """Return the unrounded score or UNSCORED_RANK, given `build_score_parameters`."""
-    cost = Property.price * _bind_factor("cost_per_euro")
-    gross_yield_pct = Property.est_rent_monthly * 1200.0 / cost
-    market_gap_pct = func.coalesce(Property.market_gap_pct, 0.0)
-    step_count = len(ENERGY_CLASSES_WORST_FIRST) - 1
-    energy_points = case(
-        *[
-            (Property.energy_class == energy_class, ENERGY_POINTS * index / step_count)
-            for index, energy_class in enumerate(ENERGY_CLASSES_WORST_FIRST)
-        ],
-        else_=0.0,
-    )
+    cost = _bind_factor("cost_per_euro") * Property.price
+    gross_yield_pct = RENT * 1200.0 / cost
+    market_gap_pct = func.coalesce(Property.market_gap_pct, ZERO)
     score = (
         _build_points(gross_yield_pct, 0.0, FULL_YIELD_PCT, YIELD_POINTS)
         + _build_points(
@@ -70,7 +74,7 @@ def build_rank(regime: TaxRegime) -> ColumnElement[float]:
         + _build_points(
             market_gap_pct, FULL_MARKET_GAP_PCT, -FULL_MARKET_GAP_PCT, MARKET_GAP_POINTS
         )
-        + energy_points
+        + _build_energy_points()
     )
     # GREATEST and LEAST skip nulls, so an unknown input has to be tested for.
     has_score = and_(
@@ -78,7 +82,7 @@ def build_rank(regime: TaxRegime) -> ColumnElement[float]:
         Property.monthly_charges.is_not(None),
         Property.property_tax.is_not(None),
     )
-    return cast(case((has_score, score), else_=UNSCORED_RANK), Double)
+    return case((has_score, score), else_=UNSCORED_RANK)
 
 
 def _bind_factor(name: str) -> ColumnElement[float]:
@@ -86,15 +90,14 @@ def _bind_factor(name: str) -> ColumnElement[float]:
 
 
 def _build_cash_flow(cost: ColumnElement[float], regime: TaxRegime) -> ColumnElement[float]:
-    rent = Property.est_rent_monthly
-    loan = func.greatest(cost - _bind_factor("down_payment"), 0.0, type_=Double)
+    loan = func.greatest(cost - _bind_factor("down_payment"), ZERO, type_=Double)
     if regime is TaxRegime.FURNISHED:
-        taxable_income = rent * FURNISHED_TAXABLE_SHARE
+        taxable_income = RENT * FURNISHED_TAXABLE_SHARE
     else:
         interest = loan * _bind_factor("interest_per_euro")
-        taxable_income = func.greatest(rent - Property.monthly_charges - interest, 0.0)
+        taxable_income = func.greatest(RENT - Property.monthly_charges - interest, ZERO)
     return (
-        rent * _bind_factor("occupancy")
+        RENT * _bind_factor("occupancy")
         - loan * _bind_factor("payment_per_euro")
         - Property.monthly_charges
         - Property.property_tax / 12.0
@@ -105,5 +108,17 @@ def _build_cash_flow(cost: ColumnElement[float], regime: TaxRegime) -> ColumnEle
 def _build_points(
     value: ColumnElement[float], zero_at: float, full_at: float, full_points: float
 ) -> ColumnElement[float]:
-    share = (value - zero_at) / (full_at - zero_at)
-    return func.least(func.greatest(share, 0.0), 1.0, type_=Double) * full_points
+    points = (value - zero_at) * (full_points / (full_at - zero_at))
+    return func.least(func.greatest(points, ZERO), full_points, type_=Double)
+
+
+def _build_energy_points() -> ColumnElement[float]:
+    """Return the points of classes A to F, in equal steps down to the 0 of G and unknown."""
+    step = ENERGY_POINTS / len(ENERGY_CLASSES_BEST_FIRST)
+    return case(
+        *[
+            (Property.energy_class == energy_class, ENERGY_POINTS - index * step)
+            for index, energy_class in enumerate(ENERGY_CLASSES_BEST_FIRST)
+        ],
+        else_=ZERO,
+    )

@@ -2,11 +2,12 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from rendita.database import read_dictionaries
 from rendita.profiles.service import get_profile
 from rendita.properties.service import build_property_fields
 from rendita.stack import queries
 from rendita.stack.cursor import START_POSITION, StackPosition, decode_cursor, encode_cursor
-from rendita.stack.schemas import PinPage, StackFilters, StackPage, StackProperty, StackQuery
+from rendita.stack.schemas import StackFilters, StackPage, StackProperty, StackQuery
 from rendita.stack.score import build_score_parameters, round_score
 
 
@@ -19,7 +20,7 @@ def get_stack_page(session: Session, user_id: UUID, query: StackQuery) -> StackP
         "cursor_rank": position.rank,
         "cursor_id": position.property_id,
     }
-    rows = session.execute(queries.build_page_query(profile.regime), parameters).mappings().all()
+    rows = read_dictionaries(session.execute(queries.build_page_query(profile.regime), parameters))
     total_count = rows[0]["total_count"]
     page_rows = [row for row in rows[: queries.PAGE_SIZE] if row["id"] is not None]
     next_cursor = None
@@ -41,6 +42,8 @@ def count_stack(session: Session, user_id: UUID, filters: StackFilters) -> int:
     return session.execute(queries.COUNT_QUERY, parameters).scalar_one()
 
 
-def list_pins(session: Session, user_id: UUID, filters: StackFilters) -> PinPage:
-    rows = session.execute(queries.PINS_QUERY, queries.build_filter_parameters(user_id, filters))
-    return PinPage.model_validate({"items": rows.all(), "next_cursor": None})
+def render_pin_page(session: Session, user_id: UUID, filters: StackFilters) -> str:
+    """Return a PinPage as JSON. PostgreSQL writes it, since Python is slow on thousands of rows."""
+    parameters = queries.build_filter_parameters(user_id, filters)
+    items = session.scalar(queries.PINS_JSON_QUERY, parameters) or "[]"
+    return f'{{"items":{items},"nextCursor":null}}'

@@ -6,7 +6,8 @@ from typing import Annotated, Any
 from pydantic import BeforeValidator, SecretStr
 from pydantic_settings import NoDecode
 
-_PAIR = re.compile(r"\s*(?P<platform>[\w.-]{1,50}):(?P<token>[!-~]{32,})\s*")
+# The app shows the platform's name, so it can be an agency's name with spaces and accents.
+_PAIR = re.compile(r"\s*(?P<platform>\w[\w .'&-]{0,59}):(?P<token>[!-~]{32,})\s*")
 
 
 def _parse_pairs(value: Any) -> Any:

@@ -8,10 +8,10 @@ parse_tokens = TypeAdapter(FeedTokens).validate_python
 
 
 def test_each_platform_has_its_own_token():
-    tokens = parse_tokens(f"north:{TOKEN}, south:{TOKEN}:=,")
+    tokens = parse_tokens(f"north:{TOKEN}, Agence du Sud:{TOKEN}:=,")
 
     secrets = {platform: token.get_secret_value() for platform, token in tokens.items()}
-    assert secrets == {"north": TOKEN, "south": f"{TOKEN}:="}
+    assert secrets == {"north": TOKEN, "Agence du Sud": f"{TOKEN}:="}
 
 
 @pytest.mark.parametrize("entry", [TOKEN, "south:short", f":{TOKEN}", f"north:{TOKEN}"])

@@ -25,8 +25,8 @@ _REQUIRING = (
 )
 _QUANTIFIER = (
     rf"(?:(?:{ADVERB}|de|des|une?|quelques|gros(?:se)?|petits?|importante?s?|nombreux|lourde?s?"
-    r"|certains|divers|legers|bonne|serieuse|toutefois|cependant|neanmoins|donc|budget(?: pour les?)?"
-    r"|enveloppe|environ|(?<=ment )(?:et|ou)|[\d .]{1,8}k? ?(?:eur|euros)) |d')"
+    r"|certains|divers|legers|bonne|serieuse|toutefois|cependant|neanmoins|donc|enveloppe"
+    r"|budget(?: pour les?)?|environ|(?<=ment )(?:et|ou)|[\d .]{1,8}k? ?(?:eur|euros)) |d')"
 )
 _WORKS = (
     r"(?:travaux|renovations?|rehabilitation|restauration|remise (?:en etat|aux normes|a neuf))"

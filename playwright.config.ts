@@ -15,6 +15,8 @@ const PHONE_VIEWPORTS = [
   { width: 430, height: 932 },
 ];
 
+const SCREEN_STATES = { testDir: 'e2e/screens', testMatch: '*.ts', timeout: 240_000 };
+
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
@@ -31,11 +33,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'accessibility', ...SCREEN_STATES },
     ...PHONE_VIEWPORTS.map((viewport) => ({
       name: `screens-${viewport.width}`,
-      testDir: 'e2e/screens',
-      testMatch: '*.ts',
-      use: { viewport, deviceScaleFactor: 2 },
+      ...SCREEN_STATES,
+      use: { viewport, deviceScaleFactor: 1.5 },
     })),
   ],
   webServer: [

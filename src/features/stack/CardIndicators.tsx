@@ -1,11 +1,11 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Property } from '@/api';
 import { getIndicators, RatingLabel } from '@/features/listing';
 import { Icon, Text } from '@/ui';
 
-/** The last column is widest, since it holds the longest labels. */
-const COLUMN_WIDTHS = ['30%', '35%', '35%'] as const;
+const COLUMN_INDEXES = [0, 1, 2];
 
 interface CardIndicatorsProps {
   property: Property;
@@ -25,27 +25,43 @@ export function CardIndicators({ property, isCompact }: CardIndicatorsProps) {
 
   return (
     <View
-      className={`flex-row flex-wrap content-between ${isCompact ? 'min-h-[46px]' : 'min-h-[52px]'}`}
+      className={`flex-row justify-between gap-1 ${isCompact ? 'min-h-[46px]' : 'min-h-[52px]'}`}
     >
-      {cells.map(({ label, symbol }, index) => (
-        <View
-          key={label}
-          className={`min-h-[22px] flex-row items-center ${isCompact ? 'gap-0.5' : 'gap-1.5'}`}
-          style={{ width: COLUMN_WIDTHS[index % COLUMN_WIDTHS.length] }}
-        >
-          <View className={`items-center ${isCompact ? 'min-w-5' : 'w-[27px]'}`}>{symbol}</View>
-          <Text
-            variant={isCompact ? 'micro' : 'footnote'}
-            weight="regular"
-            color="secondary"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            className="shrink"
-          >
-            {label}
-          </Text>
+      {COLUMN_INDEXES.map((columnIndex) => (
+        <View key={columnIndex} className="min-w-[26%] shrink justify-between">
+          {cells
+            .filter((_cell, index) => index % COLUMN_INDEXES.length === columnIndex)
+            .map((cell) => (
+              <Cell key={cell.label} {...cell} isCompact={isCompact} />
+            ))}
         </View>
       ))}
+    </View>
+  );
+}
+
+function Cell({
+  label,
+  symbol,
+  isCompact,
+}: {
+  label: string;
+  symbol: ReactNode;
+  isCompact: boolean;
+}) {
+  return (
+    <View className={`min-h-[22px] flex-row items-center ${isCompact ? 'gap-0.5' : 'gap-1.5'}`}>
+      <View className={`items-center ${isCompact ? 'min-w-5' : 'w-[27px]'}`}>{symbol}</View>
+      <Text
+        variant={isCompact ? 'micro' : 'footnote'}
+        weight="regular"
+        color="secondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="shrink"
+      >
+        {label}
+      </Text>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import uuid
 from datetime import date, datetime
 from typing import TypedDict
 
-from sqlalchemy import ARRAY, ForeignKey, Text
+from sqlalchemy import ARRAY, ForeignKey, Index, Text, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -69,6 +69,27 @@ class Property(PropertyAttributes, Base):
     """
 
     __tablename__ = "properties"
+    __table_args__ = (
+        # Covers the ranking query, which then reads a band of latitude from the index alone.
+        Index(
+            "ix_properties_stack",
+            "lat",
+            postgresql_where=text("status = 'active'"),
+            postgresql_include=[
+                "lon",
+                "price",
+                "est_rent_monthly",
+                "monthly_charges",
+                "property_tax",
+                "market_gap_pct",
+                "id",
+                "type",
+                "energy_class",
+                "under_offer",
+                "needs_renovation",
+            ],
+        ),
+    )
 
     id: Mapped[uuid.UUID] = mapped_column(primary_key=True)
     status: Mapped[PropertyStatus]

@@ -38,7 +38,6 @@ def upgrade() -> None:
 
 
 def _build_attribute_columns() -> list[sa.Column[Any]]:
-    """PostgreSQL decodes a row from left to right, so the columns that ranking reads are first."""
     return [
         sa.Column("lat", sa.Double, nullable=False),
         sa.Column("lon", sa.Double, nullable=False),
@@ -81,6 +80,24 @@ def _create_properties() -> None:
         sa.Column("previous_price", sa.Integer),
         sa.Column("price_history", JSONB, nullable=False),
         sa.Column("source_refs", JSONB, nullable=False),
+        sa.Index(
+            "ix_properties_stack",
+            "lat",
+            postgresql_where=sa.text("status = 'active'"),
+            postgresql_include=[
+                "lon",
+                "price",
+                "est_rent_monthly",
+                "monthly_charges",
+                "property_tax",
+                "market_gap_pct",
+                "id",
+                "type",
+                "energy_class",
+                "under_offer",
+                "needs_renovation",
+            ],
+        ),
     )
 
 

@@ -15,7 +15,13 @@ const PHONE_VIEWPORTS = [
   { width: 430, height: 932 },
 ];
 
-const SCREEN_STATES = { testDir: 'e2e/screens', testMatch: '*.ts', timeout: 240_000 };
+const SCREEN_STATES = {
+  testDir: 'e2e/screens',
+  testMatch: '*.ts',
+  timeout: 240_000,
+  // Animations then end at once, so that no capture falls in the middle of one.
+  use: { contextOptions: { reducedMotion: 'reduce' } },
+} as const;
 
 export default defineConfig({
   fullyParallel: true,
@@ -37,7 +43,7 @@ export default defineConfig({
     ...PHONE_VIEWPORTS.map((viewport) => ({
       name: `screens-${viewport.width}`,
       ...SCREEN_STATES,
-      use: { viewport, deviceScaleFactor: 1.5 },
+      use: { ...SCREEN_STATES.use, viewport, deviceScaleFactor: 1.5 },
     })),
   ],
   webServer: [

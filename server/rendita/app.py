@@ -24,6 +24,7 @@ from rendita.decisions import router as decisions
 from rendita.errors import ErrorResponse
 from rendita.events import router as events
 from rendita.events.hub import EventHub
+from rendita.feeds import router as feeds
 from rendita.market import router as market
 from rendita.notes import router as notes
 from rendita.profiles import router as profiles
@@ -54,6 +55,7 @@ ROUTERS = (
     scenarios.router,
     notes.router,
     events.router,
+    feeds.router,
 )
 
 
@@ -85,6 +87,7 @@ def create_app(
     )
     app.state.engine = create_database_engine(settings.database_url)
     app.state.transactions = Transactions(sessionmaker(app.state.engine, expire_on_commit=False))
+    app.state.feed_tokens = settings.feed_tokens
     app.state.event_hub = EventHub(settings.database_url)
     app.state.account_services = AccountServices(
         settings, mail_sender, id_token_verifier, create_password_hasher(bcrypt_rounds), rate_limits

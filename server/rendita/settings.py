@@ -14,6 +14,8 @@ from pydantic import (
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+from rendita.feeds.tokens import FeedTokens
+
 MIN_DISTINCT_SECRET_CHARACTERS = 8
 
 
@@ -45,6 +47,7 @@ class ApiSettings(DatabaseSettings):
     session_secret: SecretStr = Field(min_length=32)
     public_url: AnyHttpUrl
     cors_origins: CommaSeparated = []
+    feed_tokens: FeedTokens = {}
 
     @field_validator("session_secret")
     @classmethod

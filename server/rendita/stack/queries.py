@@ -80,12 +80,6 @@ def _build_stack_condition() -> ColumnElement[bool]:
 
 IS_IN_STACK = _build_stack_condition()
 COUNT_QUERY = select(func.count()).select_from(Property).where(IS_IN_STACK)
-_PINS = (
-    select(*[getattr(Property, name).label(to_camel(name)) for name in Pin.model_fields])
-    .where(IS_IN_STACK)
-    .subquery("pins")
-)
-PINS_JSON_QUERY = select(cast(func.json_agg(_PINS.table_valued()), Text))
 HAS_ACTIVE_PROPERTY_QUERY = select(exists().where(IS_ACTIVE))
 
 
@@ -119,3 +113,15 @@ def build_page_query(regime: TaxRegime) -> Select[*tuple[Any, ...]]:
         .select_from(total.outerjoin(page.join(Property, Property.id == page.c.id), true()))
         .order_by(page.c.rank.desc(), page.c.id)
     )
+
+
+@cache
+def build_pins_query(regime: TaxRegime) -> Select[str]:
+    """Select the stack as one JSON array of pins, or null if it is empty."""
+    pins = (
+        select(*[getattr(Property, name).label(to_camel(name)) for name in Pin.model_fields])
+        .where(IS_IN_STACK)
+        .order_by(build_rank(regime).desc(), Property.id)
+        .subquery("pins")
+    )
+    return select(cast(func.json_agg(pins.table_valued()), Text))

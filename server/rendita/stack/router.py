@@ -29,6 +29,6 @@ def count_stack(
 def list_stack_pins(
     session: DatabaseSession, principal: CurrentPrincipal, filters: Annotated[StackFilters, Query()]
 ) -> Response:
-    """Return the whole stack as compact rows for the map, in any order."""
+    """Return the whole stack as compact rows for the map, best score first."""
     page = service.render_pin_page(session, principal.user_id, filters)
     return Response(page, media_type="application/json")

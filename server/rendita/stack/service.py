@@ -44,6 +44,7 @@ def count_stack(session: Session, user_id: UUID, filters: StackFilters) -> int:
 
 def render_pin_page(session: Session, user_id: UUID, filters: StackFilters) -> str:
     """Return a PinPage as JSON. PostgreSQL writes it, since Python is slow on thousands of rows."""
-    parameters = queries.build_filter_parameters(user_id, filters)
-    items = session.scalar(queries.PINS_JSON_QUERY, parameters) or "[]"
+    profile = get_profile(session, user_id)
+    parameters = queries.build_filter_parameters(user_id, filters) | build_score_parameters(profile)
+    items = session.scalar(queries.build_pins_query(profile.regime), parameters) or "[]"
     return f'{{"items":{items},"nextCursor":null}}'

@@ -27,7 +27,6 @@ export function IframeMapFrame({ ref, html, onMessage }: MapFrameProps) {
     <iframe
       ref={iframeRef}
       title="Map"
-      sandbox="allow-scripts"
       srcDoc={BRIDGE_SCRIPT + html}
       style={{ width: '100%', height: '100%', border: 0 }}
     />

@@ -1,6 +1,6 @@
 import { latLng, type Map } from 'leaflet';
 
-import { createLabelElement, type MeasuredPlaceName } from './labelElements';
+import { createLabelElement, type MeasuredPlaceName, measurePlaceNames } from './labelElements';
 import {
   hasOverlap,
   type LabelBox,
@@ -9,13 +9,14 @@ import {
   type Rectangle,
 } from './labelLayout';
 import { MarkerSet } from './markerSet';
+import type { PlaceName } from './placeNames';
 
 const LABEL_PANE = 'labels';
 const EDGE_MARGIN_PX = 4;
 /** The height of the scale and the attribution line. */
 const CREDITS_HEIGHT_PX = 22;
 
-function getTextDistances({ rank, hasDot }: MeasuredPlaceName): number[] {
+function getTextDistances({ rank, hasDot }: PlaceName): number[] {
   if (!hasDot) return [];
   // A city's centre is usually under a cluster, which its name must clear.
   return rank === 'city' ? [6, 16, 28, 40] : [6];
@@ -24,18 +25,21 @@ function getTextDistances({ rank, hasDot }: MeasuredPlaceName): number[] {
 /** Place names. They are laid out for the whole island, so that a drag does not move them. */
 export class LabelLayer {
   private readonly markers: MarkerSet;
+  private measuredNames: MeasuredPlaceName[] | undefined;
   private placements: LabelPlacement<MeasuredPlaceName & LabelBox>[] = [];
 
   constructor(
     private readonly map: Map,
-    private readonly placeNames: MeasuredPlaceName[],
+    private readonly placeNames: PlaceName[],
   ) {
     map.createPane(LABEL_PANE).setAttribute('aria-hidden', 'true');
     this.markers = new MarkerSet(map, LABEL_PANE);
   }
 
   layOut(pinRectangles: Rectangle[]): void {
-    const labels = this.placeNames
+    // Text has no size while the frame is hidden, as it can be when the page loads.
+    this.measuredNames ??= measurePlaceNames(this.placeNames);
+    const labels = this.measuredNames
       .filter(({ minZoom }) => this.map.getZoom() >= minZoom)
       .map((placeName) => {
         const { x, y } = this.map.project([placeName.lat, placeName.lon]);

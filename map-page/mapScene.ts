@@ -4,7 +4,6 @@ import type { MapCommand, MapPin, MapTheme } from '@/features/map/protocol';
 
 import { postEvent } from './bridge';
 import { Camera, DATA_BOUNDS, MAX_ZOOM, MIN_ZOOM } from './camera';
-import { measurePlaceNames } from './labelElements';
 import { LabelLayer } from './labelLayer';
 import type { MapData } from './mapData';
 import { PALETTES, setThemeVariables } from './palette';
@@ -59,7 +58,7 @@ export class MapScene {
     this.terrain = new TerrainLayer(shapes, PALETTES.light).addTo(this.map);
     this.searchCircle = new SearchCircle(this.map);
     this.pinLayer = new PinLayer(this.map, (pins) => this.handleGroupPress(pins));
-    this.labelLayer = new LabelLayer(this.map, measurePlaceNames(listPlaceNames(municipalities)));
+    this.labelLayer = new LabelLayer(this.map, listPlaceNames(municipalities));
 
     this.map.on('moveend', () => this.renderMarkers());
     this.map.on('click', () => postEvent({ type: 'pinsSelected', pinIds: [] }));

@@ -12,8 +12,9 @@ export function AreaPreview({ circle }: { circle: MapCircle }) {
       {hasFailed ? (
         <View className="grow items-center justify-center gap-1 p-4">
           <Icon name="map-outline" size={32} color="muted" />
+          <Text weight="semibold">The map couldn’t load</Text>
           <Text variant="subhead" color="secondary" className="text-center">
-            The map couldn’t load. You can still choose your area.
+            You can still choose your area.
           </Text>
           <TextButton label="Try again" onPress={() => setHasFailed(false)} />
         </View>

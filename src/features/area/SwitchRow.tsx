@@ -1,7 +1,10 @@
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { useTheme } from '@/theme';
-import { Icon, type IconName, Text } from '@/ui';
+import { durations, shadows } from '@/theme';
+import { Icon, type IconName, Text, Touchable } from '@/ui';
+
+const THUMB_TRAVEL = 20;
 
 interface SwitchRowProps {
   label: string;
@@ -10,23 +13,28 @@ interface SwitchRowProps {
   onChange: (isOn: boolean) => void;
 }
 
+/** The whole row is the switch: one large target, and one stop for a screen reader. */
 export function SwitchRow({ label, icon, isOn, onChange }: SwitchRowProps) {
-  const { colors } = useTheme();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: durations.fast }) }],
+  }));
   return (
-    <View className="min-h-[52px] flex-row items-center gap-3">
+    <Touchable
+      role="switch"
+      aria-checked={isOn}
+      className="min-h-[52px] flex-row items-center gap-3"
+      pressedScale={1}
+      onPress={() => onChange(!isOn)}
+    >
       <Icon name={icon} color="secondary" />
-      <Text className="flex-1" aria-hidden suppressHighlighting onPress={() => onChange(!isOn)}>
-        {label}
-      </Text>
-      <Switch
-        aria-label={label}
-        value={isOn}
-        onValueChange={onChange}
-        hitSlop={10}
-        trackColor={{ false: colors['border-strong'], true: colors.accent }}
-        thumbColor={colors['on-photo']}
-        ios_backgroundColor={colors['border-strong']}
-      />
-    </View>
+      <Text className="flex-1">{label}</Text>
+      <View
+        className={`w-[50px] items-start rounded-full p-0.5 ${isOn ? 'bg-accent' : 'bg-border-strong'}`}
+      >
+        <Animated.View style={thumbStyle}>
+          <View className="size-[26px] rounded-full bg-on-photo" style={shadows.card} />
+        </Animated.View>
+      </View>
+    </Touchable>
   );
 }

@@ -5,7 +5,7 @@ import { formatCount } from '@/lib/format';
 import { Card, Notice, Screen, Text, TextButton, useTabBarClearance } from '@/ui';
 
 import { MapMessage, type MapMessageProps } from './MapMessage';
-import { PropertyList } from './PropertyList';
+import { CalloutList } from './CalloutList';
 import type { MapPin } from './protocol';
 
 interface PinListProps {
@@ -22,7 +22,7 @@ export function PinList({ header, pins, message, onRetryMap }: PinListProps) {
   return (
     <Screen>
       <View className="pb-3 pt-1">{header}</View>
-      <PropertyList
+      <CalloutList
         propertyIds={pins.map(({ id }) => id)}
         margin={16}
         bottomPadding={bottomPadding}

@@ -28,7 +28,7 @@ export function PropertyCallout({ propertyId }: { propertyId: string }) {
       onPress={() => openDetail(propertyId)}
     >
       <PropertyRow property={property} metrics={metrics}>
-        {scenario && <Badge label="Your figures" tone="accent" size="small" />}
+        {scenario && <Badge label="Your figures" icon="pencil" tone="accent" size="small" />}
         {property.underOffer && <Badge label="Under offer" icon="time-outline" size="small" />}
         {property.isPositionApproximate && (
           <Badge label="Approximate location" icon="location-outline" size="small" />
@@ -43,7 +43,7 @@ function IndicatorLine({ property }: { property: Property }) {
   const indicators = getIndicators(property);
   if (property.needsRenovation) indicators.push(RENOVATION_INDICATOR);
   return (
-    <View className="mx-2.5 flex-row flex-wrap items-center gap-x-2.5 gap-y-1.5 border-t border-border py-2.5">
+    <View className="mx-2.5 flex-row flex-wrap items-center gap-x-2 gap-y-1.5 border-t border-border py-2.5">
       <View className="flex-row gap-1.5">
         <RatingLabel kind="energy" rating={property.energyClass} />
         <RatingLabel kind="ghg" rating={property.ghgClass} />

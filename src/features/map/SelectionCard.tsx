@@ -6,7 +6,7 @@ import { Card, IconButton, Text } from '@/ui';
 
 import { PendingProperties } from './PendingProperties';
 import { PropertyCallout } from './PropertyCallout';
-import { PropertyList } from './PropertyList';
+import { CalloutList } from './CalloutList';
 import { usePagedProperties } from './usePagedProperties';
 
 const GROUP_HEIGHT_RATIO = 0.42;
@@ -32,7 +32,7 @@ export function SelectionCard({ propertyIds, onClose }: SelectionCardProps) {
           </Text>
           <IconButton icon="close" label="Close" variant="inset" onPress={onClose} />
         </View>
-        <PropertyList key={propertyIds[0]} propertyIds={propertyIds} margin={8} bottomPadding={0} />
+        <CalloutList key={propertyIds[0]} propertyIds={propertyIds} margin={6} bottomPadding={0} />
       </View>
     </View>
   );

@@ -8,14 +8,14 @@ import { PendingProperties } from './PendingProperties';
 import { PropertyCallout } from './PropertyCallout';
 import { usePagedProperties } from './usePagedProperties';
 
-interface PropertyListProps {
+interface CalloutListProps {
   propertyIds: string[];
   header?: ReactElement;
   margin: number;
   bottomPadding: number;
 }
 
-export function PropertyList({ propertyIds, header, margin, bottomPadding }: PropertyListProps) {
+export function CalloutList({ propertyIds, header, margin, bottomPadding }: CalloutListProps) {
   const { cachedIds, query, loadNextPage } = usePagedProperties(propertyIds);
   const isPending = query.isLoading || query.error !== null;
   return (

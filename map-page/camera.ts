@@ -47,8 +47,19 @@ export class Camera {
     return this.map.getZoom() < MAX_ZOOM && spanAtMaxZoom > CLUSTER_RADIUS_PX;
   }
 
-  framePins(pins: MapPin[]): void {
-    this.map.fitBounds(getPinBounds(pins), this.getPadding(PIN_MARGIN_PX));
+  /** Zooms in by one level at least, even where an open card leaves no room to frame `pins`. */
+  zoomToPins(pins: MapPin[]): void {
+    const bounds = getPinBounds(pins);
+    const { paddingTopLeft, paddingBottomRight } = this.getPadding(PIN_MARGIN_PX);
+    const fittingZoom = this.map.getBoundsZoom(
+      bounds,
+      false,
+      paddingTopLeft.add(paddingBottomRight),
+    );
+    const zoom = Math.min(MAX_ZOOM, Math.max(fittingZoom, this.map.getZoom() + 1));
+    const centreOffset = paddingBottomRight.subtract(paddingTopLeft).divideBy(2);
+    const centre = this.map.project(bounds.getCenter(), zoom).add(centreOffset);
+    this.map.setView(this.map.unproject(centre, zoom), zoom);
   }
 
   revealPosition(position: LatLng): void {

@@ -131,7 +131,8 @@ export class MapScene {
   }
 
   private handleGroupPress(pins: MapPin[]): void {
-    if (this.camera.canSeparatePins(pins)) this.camera.framePins(pins);
-    else postEvent({ type: 'pinsSelected', pinIds: pins.map(({ id }) => id) });
+    const canSeparate = this.camera.canSeparatePins(pins);
+    if (canSeparate) this.camera.zoomToPins(pins);
+    postEvent({ type: 'pinsSelected', pinIds: canSeparate ? [] : pins.map(({ id }) => id) });
   }
 }

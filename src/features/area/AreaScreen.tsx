@@ -23,17 +23,20 @@ export function AreaScreen() {
   const [query, setQuery] = useState<string | null>(null);
   const isSearching = query !== null;
   const search = useCitySearch(query);
-  useAndroidBack(isSearching, () => setQuery(null));
-
-  const selectCity = ({ code, name, lat, lon }: City) => {
+  const endSearch = () => {
     Keyboard.dismiss();
     setQuery(null);
+  };
+  useAndroidBack(isSearching, endSearch);
+
+  const selectCity = ({ code, name, lat, lon }: City) => {
+    endSearch();
     setChanges({ ...changes, cityCode: code, cityName: name, lat, lon });
   };
 
   const selectBestMatch = () => {
     const bestMatch = search.data?.[0];
-    if (!query?.trim()) setQuery(null);
+    if (!query?.trim()) endSearch();
     else if (bestMatch) selectCity(bestMatch);
   };
 
@@ -51,6 +54,7 @@ export function AreaScreen() {
         query={query}
         onQueryChange={setQuery}
         onSubmit={selectBestMatch}
+        onCancel={endSearch}
       />
       <View className="flex-1">
         {/* The preview stays mounted under the results, so that its page loads only once. */}

@@ -1,4 +1,4 @@
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { LIMITS } from '@/api';
 import { Icon, TextButton, TextField } from '@/ui';
@@ -8,17 +8,13 @@ interface CitySearchFieldProps {
   departmentName: string | undefined;
   /** Null while the field shows the chosen town instead of a search. */
   query: string | null;
-  onQueryChange: (query: string | null) => void;
+  onQueryChange: (query: string) => void;
   onSubmit: () => void;
+  onCancel: () => void;
 }
 
 export function CitySearchField(props: CitySearchFieldProps) {
-  const { cityName, departmentName, query, onQueryChange, onSubmit } = props;
-  const cancelSearch = () => {
-    Keyboard.dismiss();
-    onQueryChange(null);
-  };
-
+  const { cityName, departmentName, query, onQueryChange, onSubmit, onCancel } = props;
   return (
     <View className="flex-row items-center gap-3 px-4 pt-2">
       <View className="flex-1">
@@ -40,7 +36,7 @@ export function CitySearchField(props: CitySearchFieldProps) {
           onSubmitEditing={onSubmit}
         />
       </View>
-      {query !== null && <TextButton label="Cancel" onPress={cancelSearch} />}
+      {query !== null && <TextButton label="Cancel" onPress={onCancel} />}
     </View>
   );
 }

@@ -49,5 +49,5 @@ export type MapCommand =
 export type MapEvent =
   | { type: 'ready' }
   | { type: 'failed' }
-  /** Several ids for pins that no zoom level separates; none for a tap on the background. */
+  /** Several ids for pins that no zoom level separates; none for a tap that selects nothing. */
   | { type: 'pinsSelected'; pinIds: string[] };

@@ -21,7 +21,7 @@ MAXIMUM_PHOTO_COUNT = 30
 
 _BOUNDS = {
     "price": (1, 1_000_000_000),
-    "surface_m2": (0, 1_000_000),
+    "surface_m2": (1, 1_000_000),
     "rooms": (0, 1_000),
     "bedrooms": (0, 1_000),
     "monthly_charges": (0, 100_000),
@@ -121,7 +121,8 @@ def _check_external_id(external_id: str) -> str:
 def _check_bounds(raw: RawListing) -> None:
     for field_name, (minimum, maximum) in _BOUNDS.items():
         value = getattr(raw, field_name)
-        if value is not None and not minimum <= value <= maximum:
+        is_unknown = value is None or (value == 0 and field_name == "surface_m2")
+        if not is_unknown and not minimum <= value <= maximum:
             detail = f"{to_camel(field_name)} {value} is not between {minimum} and {maximum}"
             raise SkippedRowError(SkipReason.INVALID_VALUE, detail)
 

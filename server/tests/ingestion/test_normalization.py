@@ -42,6 +42,12 @@ def test_text_fills_a_field_only_when_the_source_states_nothing(field, extracted
     assert getattr(build_record(description=DESCRIPTION, **{field: stated}), field) == stated
 
 
+def test_zero_surface_rooms_and_rent_are_unknown():
+    record = build_record(surface_m2=0, rooms=0, monthly_rent=0)
+
+    assert (record.surface_m2, record.rooms, record.monthly_rent) == (None, None, None)
+
+
 def test_record_keeps_no_free_text():
     assert build_record(title="Appelez l'agent", description="01 99 00 12 34") == build_record()
 
@@ -126,6 +132,7 @@ def test_photos_keep_their_order_without_repeats():
         ({"price": 0}, "price"),
         ({"price": math.inf}, "price"),
         ({"surface_m2": math.nan}, "surfaceM2"),
+        ({"surface_m2": 1e-320}, "surfaceM2"),
         ({"rooms": 10**12}, "rooms"),
         ({"monthly_charges": -5}, "monthlyCharges"),
         ({"external_id": " "}, "externalId"),

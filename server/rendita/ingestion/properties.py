@@ -1,10 +1,10 @@
-"""Derives property rows from listings and market data. Nothing else writes them."""
+"""Derives property rows from listings and market data."""
 
 import logging
 import uuid
 from collections import defaultdict
 from collections.abc import Collection, Sequence
-from datetime import UTC, datetime
+from datetime import datetime
 from typing import Any
 
 from sqlalchemy import select, text
@@ -36,11 +36,6 @@ def rebuild_properties(
             for property_id, listings in _load_listings(session, batch).items()
         ]
         upsert_rows(session, Property, rows)
-
-
-def rebuild_all_properties(session: Session) -> None:
-    """Bring estimates and market figures up to date after market data has changed."""
-    rebuild_properties(session, session.scalars(select(Property.id)).all(), datetime.now(UTC))
 
 
 def _build_property(

@@ -10,6 +10,8 @@ from sqlalchemy import (
     JSON,
     ColumnElement,
     Engine,
+    Table,
+    TableValuedAlias,
     Text,
     any_,
     cast,
@@ -17,7 +19,7 @@ from sqlalchemy import (
     literal,
     literal_column,
     select,
-    tuple_,
+    update,
 )
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import InstrumentedAttribute, Session
@@ -55,28 +57,30 @@ def match_any(column: InstrumentedAttribute[T], values: Sequence[T]) -> ColumnEl
 
 
 def upsert_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str, Any]]) -> None:
-    """Insert `rows`, or update those whose primary key exists and whose values differ.
-
-    Each batch is sent as one JSON parameter, several times faster than one parameter a value.
-    """
-    if not rows:
-        return
+    """Insert `rows`, or overwrite those whose primary key exists."""
     table = Base.metadata.tables[model.__tablename__]
-    names = list(rows[0])
-    value_names = [name for name in names if not table.c[name].primary_key]
     for batch in split_into_batches(rows):
-        records = func.json_populate_recordset(
-            literal_column(f"NULL::{table.name}"),
-            cast(literal(to_json(batch).decode(), Text), JSON),
-        ).table_valued(*names)
-        statement = insert(table).from_select(names, select(records))
-        new_values = {name: statement.excluded[name] for name in value_names}
+        records = _build_record_set(table, batch)
+        statement = insert(table).from_select(records.c.keys(), select(records))
+        new_values = {
+            name: statement.excluded[name] for name in batch[0] if not table.c[name].primary_key
+        }
         session.execute(
-            statement.on_conflict_do_update(
-                constraint=table.primary_key,
-                set_=new_values,
-                where=tuple_(*(table.c[name] for name in value_names)).is_distinct_from(
-                    tuple_(*new_values.values())
-                ),
-            )
+            statement.on_conflict_do_update(constraint=table.primary_key, set_=new_values)
         )
+
+
+def update_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str, Any]]) -> None:
+    """Set the given columns of existing rows, which are identified by `id`."""
+    table = Base.metadata.tables[model.__tablename__]
+    for batch in split_into_batches(rows):
+        records = _build_record_set(table, batch)
+        new_values = {name: records.c[name] for name in batch[0] if name != "id"}
+        session.execute(update(table).where(table.c.id == records.c.id).values(new_values))
+
+
+def _build_record_set(table: Table, rows: Sequence[Mapping[str, Any]]) -> TableValuedAlias:
+    """Send `rows` as one JSON parameter, several times faster than one parameter a value."""
+    return func.json_populate_recordset(
+        literal_column(f"NULL::{table.name}"), cast(literal(to_json(rows).decode(), Text), JSON)
+    ).table_valued(*rows[0])

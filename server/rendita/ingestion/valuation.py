@@ -1,5 +1,6 @@
 """Completes a property's stated values with estimates and market figures."""
 
+import logging
 from collections import defaultdict
 from collections.abc import Mapping
 from dataclasses import dataclass
@@ -17,7 +18,18 @@ from rendita.ingestion.estimates import (
     estimate_monthly_rent,
     estimate_property_tax,
 )
+from rendita.ingestion.storage import BATCH_SIZE, update_rows
+from rendita.models.catalogue import Property
 from rendita.models.market import MarketStat, RentIndicator, TaxRate
+
+logger = logging.getLogger(__name__)
+
+# The columns that `compute_valuation` reads, then those that it returns.
+REVALUATION_COLUMNS = (
+    *("id", "city_code", "type", "price", "surface_m2", "rooms", "sale_restriction"),
+    *("est_rent_monthly", "monthly_charges", "property_tax", "estimated_fields", "market_gap_pct"),
+    *("market_median_price_m2", "market_sample_count", "market_period_from", "market_period_to"),
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -39,6 +51,32 @@ def load_market_snapshot(session: Session) -> MarketSnapshot:
         },
         stats={(stat.city_code, stat.type): stat for stat in session.scalars(select(MarketStat))},
     )
+
+
+def revalue_properties(session: Session) -> None:
+    """Bring every property's estimates and market figures in line with new market data."""
+    market = load_market_snapshot(session)
+    query = select(*(Property.__table__.c[column] for column in REVALUATION_COLUMNS))
+    changed_rows = []
+    for row in session.execute(query, execution_options={"yield_per": BATCH_SIZE}):
+        stored = dict(zip(REVALUATION_COLUMNS, row, strict=True))
+        valuation = compute_valuation(_recover_stated_values(stored), market)
+        if any(value != stored[column] for column, value in valuation.items()):
+            changed_rows.append({"id": stored["id"], **valuation})
+    logger.info("Updating %d properties", len(changed_rows))
+    update_rows(session, Property, changed_rows)
+
+
+def _recover_stated_values(stored: Mapping[str, Any]) -> dict[str, Any]:
+    def get_stated_amount(field: EstimatedField, column: str) -> float | None:
+        return None if field in stored["estimated_fields"] else stored[column]
+
+    return {
+        **stored,
+        "monthly_rent": get_stated_amount(EstimatedField.RENT, "est_rent_monthly"),
+        "monthly_charges": get_stated_amount(EstimatedField.MONTHLY_CHARGES, "monthly_charges"),
+        "property_tax": get_stated_amount(EstimatedField.PROPERTY_TAX, "property_tax"),
+    }
 
 
 def compute_valuation(stated: Mapping[str, Any], market: MarketSnapshot) -> dict[str, Any]:

@@ -1,4 +1,6 @@
 import gzip
+import logging
+import unicodedata
 
 import pytest
 
@@ -32,6 +34,8 @@ SAVED_FORMS = {
     "CR": CLEAN_TEXT.replace("\n", "\r"),
     "Windows-1252": CLEAN_TEXT.encode("windows-1252"),
     "UTF-8 with a BOM": CLEAN_TEXT.encode("utf-8-sig"),
+    "decomposed accents": unicodedata.normalize("NFD", CLEAN_TEXT),
+    "very long field": f"cityName,price,note\nSartène,1500,{'a' * 200_000}\nCorte,900,",
     "UTF-16": CLEAN_TEXT.encode("utf-16"),
     "header in words": CLEAN_TEXT.replace("cityName,price", "CITY NAME,Price (€)"),
     "blank rows": CLEAN_TEXT.replace("\n", "\n\n,\n  \n"),
@@ -64,6 +68,13 @@ def test_line_numbers_count_titles_blank_lines_and_line_breaks(read_rows):
     rows = read_rows('Title\ncityName,price\n\n"Sartène\nSud",1500\nCorte,900\n')
 
     assert [row.line_number for row in rows] == [4, 6]
+
+
+def test_unknown_column_is_reported(read_rows, caplog):
+    with caplog.at_level(logging.INFO, logger="rendita"):
+        read_rows("cityName,price,roms\nCorte,900,2\n")
+
+    assert "Ignoring columns ['roms']" in caplog.messages
 
 
 def test_absent_optional_column_reads_as_empty(read_rows):

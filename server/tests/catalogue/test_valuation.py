@@ -67,6 +67,14 @@ def test_later_rents_update_the_estimate(catalogue):
     assert catalogue.get_property().est_rent_monthly == 370
 
 
+def test_later_market_data_keeps_stated_values(catalogue):
+    catalogue.ingest("portal", build_listing(monthly_rent=850, monthly_charges=0, property_tax=720))
+
+    catalogue.import_rent(20)
+
+    assert get_amounts(catalogue.get_property()) == (850, 0, 720)
+
+
 def test_later_tax_rates_update_the_estimate(catalogue):
     catalogue.ingest("portal", build_listing())
 

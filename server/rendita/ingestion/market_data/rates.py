@@ -9,12 +9,12 @@ from sqlalchemy.orm import Session
 
 from rendita.enums import RentSegment
 from rendita.ingestion.market_data.national_files import parse_corsican_rows
-from rendita.ingestion.properties import rebuild_all_properties
 from rendita.ingestion.reports import ImportReport
 from rendita.ingestion.runs import record_run
 from rendita.ingestion.storage import open_catalogue_transaction, upsert_rows
 from rendita.ingestion.tables.reader import read_table
 from rendita.ingestion.tables.rows import Row
+from rendita.ingestion.valuation import revalue_properties
 from rendita.models.market import RentIndicator, TaxRate
 
 RENT_SOURCES = {segment: f"market/rents/{segment}" for segment in RentSegment}
@@ -104,4 +104,4 @@ def _store_changed_rows(
     report.created_count = len(rows) - report.updated_count
     if rows:
         upsert_rows(session, model, rows)
-        rebuild_all_properties(session)
+        revalue_properties(session)

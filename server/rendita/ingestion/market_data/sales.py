@@ -9,10 +9,10 @@ from sqlalchemy.orm import Session
 
 from rendita.ingestion.market_data.sales_file import SaleRecord, SalesFile, read_sales_file
 from rendita.ingestion.market_data.statistics import recompute_market_stats
-from rendita.ingestion.properties import rebuild_all_properties
 from rendita.ingestion.reports import ImportReport
 from rendita.ingestion.runs import record_run
 from rendita.ingestion.storage import open_catalogue_transaction, upsert_rows
+from rendita.ingestion.valuation import revalue_properties
 from rendita.models.market import Sale
 
 SALES_SOURCE = "market/sales"
@@ -27,7 +27,7 @@ def import_sales(engine: Engine, paths: Sequence[Path]) -> ImportReport:
                 _replace_sales(session, file, report)
             if report.created_count or report.expired_count:
                 recompute_market_stats(session)
-                rebuild_all_properties(session)
+                revalue_properties(session)
     return report
 
 

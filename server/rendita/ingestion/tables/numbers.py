@@ -6,6 +6,8 @@ import unicodedata
 
 Bounds = tuple[float, float]
 
+# The usual form, which has one reading because it does not have exactly three decimals.
+PLAIN_PATTERN = re.compile(r"\d{1,15}(?:\.(?!\d{3}$)\d+)?", re.ASCII)
 UNIT_PATTERN = re.compile(r"^(?:€|eur) ?| ?(?:€|eur|euros?|m2|%)$")
 UNGROUPED_PATTERN = re.compile(r"[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?", re.ASCII)
 GROUPED_PATTERN = re.compile(
@@ -21,7 +23,7 @@ def parse_number(text: str, typical_bounds: Bounds) -> float:
     In "1,234" or "1.234" the separator can mark decimals or thousands. The reading within
     `typical_bounds` is chosen, and the text is rejected unless there is exactly one.
     """
-    if len(text) <= 15 and text.isascii() and text.isdigit():
+    if PLAIN_PATTERN.fullmatch(text):
         return float(text)
     readings = _list_readings(UNIT_PATTERN.sub("", unicodedata.normalize("NFKC", text).lower()))
     if not readings:

@@ -7,13 +7,16 @@ from itertools import chain, islice
 from pathlib import Path
 
 from rendita.ingestion.inventory import SourceError
-from rendita.ingestion.tables.decoding import stream_lines
+from rendita.ingestion.tables.decoding import BLOCK_SIZE_BYTES, stream_lines
 from rendita.ingestion.tables.rows import Header, Row, normalize_keyword
 
 logger = logging.getLogger(__name__)
 
 HEADER_SEARCH_LINE_COUNT = 30
 PROGRESS_INTERVAL_ROWS = 100_000
+
+# At the default of 128 KB, one long description would make a whole file unusable.
+csv.field_size_limit(BLOCK_SIZE_BYTES)
 
 
 def read_table(
@@ -80,5 +83,8 @@ def _parse_header(
             column_indexes[column] = keywords.index(keyword)
     if missing_columns := [name for name in required_columns if name not in column_indexes]:
         raise SourceError(f"{path.name} lacks required columns: {', '.join(missing_columns)}")
-    named_count = max(index for index, keyword in enumerate(keywords, start=1) if keyword)
-    return Header(column_indexes, range(named_count, len(names) + 1))
+    named_indexes = [index for index, name in enumerate(names) if name.strip()]
+    # A misspelt optional column shows up here.
+    if unused_indexes := sorted(set(named_indexes) - set(column_indexes.values())):
+        logger.info("Ignoring columns %s", [names[index] for index in unused_indexes])
+    return Header(column_indexes, range(named_indexes[-1] + 1, len(names) + 1))

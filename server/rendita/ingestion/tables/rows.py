@@ -46,7 +46,7 @@ class Row:
         index = self.header.column_indexes.get(column)
         if index is None:
             return None
-        text = self.fields[index].strip()
+        text = unicodedata.normalize("NFC", self.fields[index].strip())
         return None if text in EMPTY_MARKERS else text
 
     def parse_number(self, column: str, typical_bounds: Bounds) -> float | None:

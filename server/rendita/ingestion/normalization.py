@@ -71,7 +71,6 @@ def normalize_listing(raw: RawListing) -> ListingRecord:
     lat, lon = position or (city.lat, city.lon)
     facts = extract_facts(f"{raw.title}\n{raw.description}")
     text_charges = None if facts.annual_charges is None else facts.annual_charges / 12
-    monthly_charges = _prefer_stated(raw.monthly_charges, text_charges)
     return ListingRecord(
         external_id=external_id,
         type=raw.type,
@@ -84,13 +83,13 @@ def normalize_listing(raw: RawListing) -> ListingRecord:
         # Exporters write 0 for an unknown surface, room count or rent.
         surface_m2=raw.surface_m2 or None,
         rooms=raw.rooms or None,
-        monthly_rent=raw.monthly_rent or None,
+        monthly_rent=_round_to_cents(raw.monthly_rent) or None,
         bedrooms=raw.bedrooms,
         construction_period=raw.construction_period or _classify_year(raw.construction_year),
         energy_class=_parse_energy_class(raw.energy_class),
         ghg_class=_parse_energy_class(raw.ghg_class),
-        monthly_charges=None if monthly_charges is None else round(monthly_charges, 2),
-        property_tax=_prefer_stated(raw.property_tax, facts.property_tax),
+        monthly_charges=_round_to_cents(_prefer_stated(raw.monthly_charges, text_charges)),
+        property_tax=_round_to_cents(_prefer_stated(raw.property_tax, facts.property_tax)),
         under_offer=_prefer_stated(raw.under_offer, facts.under_offer),
         needs_renovation=_prefer_stated(raw.needs_renovation, facts.needs_renovation),
         is_tenanted=_prefer_stated(raw.is_tenanted, facts.is_tenanted),
@@ -106,6 +105,10 @@ def normalize_listing(raw: RawListing) -> ListingRecord:
 
 def _prefer_stated(stated: Value | None, extracted: Value) -> Value:
     return extracted if stated is None else stated
+
+
+def _round_to_cents(euros: float | None) -> float | None:
+    return None if euros is None else round(euros, 2)
 
 
 def _check_external_id(external_id: str) -> str:

@@ -48,6 +48,12 @@ def test_zero_surface_rooms_and_rent_are_unknown():
     assert (record.surface_m2, record.rooms, record.monthly_rent) == (None, None, None)
 
 
+def test_amounts_are_rounded_to_cents():
+    record = build_record(monthly_charges=1_000 / 12, property_tax=5e-324, monthly_rent=700.004)
+
+    assert (record.monthly_charges, record.property_tax, record.monthly_rent) == (83.33, 0, 700)
+
+
 def test_record_keeps_no_free_text():
     assert build_record(title="Appelez l'agent", description="01 99 00 12 34") == build_record()
 

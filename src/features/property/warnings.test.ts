@@ -1,5 +1,5 @@
 import { listWarnings } from './warnings';
-import { buildProperty } from '../../../dev/in-memory';
+import { buildProperty } from '@/testing';
 
 const TODAY = new Date('2026-06-15T12:00:00Z');
 
@@ -14,9 +14,9 @@ test('an ordinary property has no warning', () => {
 });
 
 test.each([
-  ['G', 'cannot be newly let since 1 January 2025, and the rent is frozen'],
-  ['F', 'cannot be newly let from 1 January 2028, and the rent is frozen'],
-  ['E', 'cannot be newly let from 1 January 2034'],
+  ['G', 'cannot be newly let since 1\u00a0January 2025, and the rent is frozen'],
+  ['F', 'cannot be newly let from 1\u00a0January 2028, and the rent is frozen'],
+  ['E', 'cannot be newly let from 1\u00a0January 2034'],
 ])('class %s states its letting ban and the year of the rules', (energyClass, consequences) => {
   expect(listWarningTexts({ energyClass })).toEqual([
     `Energy class ${energyClass}: ${consequences} (rules as of 2026).`,

@@ -30,7 +30,8 @@ function findEnergyWarning(property: Property, holdYears: number, today: Date): 
   const { energyClass } = property;
   const ban = findLettingBan(energyClass, holdYears, today);
   const consequences = [
-    ban && `cannot be newly let ${ban.isInForce ? 'since' : 'from'} 1 January ${ban.startYear}`,
+    ban &&
+      `cannot be newly let ${ban.isInForce ? 'since' : 'from'} 1\u00a0January ${ban.startYear}`,
     isRentFrozen(energyClass) && 'the rent is frozen',
   ].filter(Boolean);
   if (consequences.length === 0) return null;

@@ -25,7 +25,7 @@ export function KeyboardBar({ metrics }: { metrics: BasicMetrics }) {
     <KeyboardStickyView style={{ position: 'absolute', left: 0, right: 0, bottom: 0 }}>
       <View
         role="toolbar"
-        aria-label="Your figures"
+        aria-label="Main figures"
         className="flex-row items-center justify-between gap-2 border-t border-border bg-surface px-4"
         style={{ height: KEYBOARD_BAR_HEIGHT }}
       >

@@ -22,10 +22,11 @@ export const FIELDS: Record<FieldName, Field> = {
 
 export const FIELD_NAMES = Object.keys(FIELDS) as FieldName[];
 
-/** The value that applies without an override. It is null when unknown. */
+/** The value shown without an override, in whole euros as an estimate deserves. Null if unknown. */
 export function getDefaultValue(property: Property, name: FieldName): number | null {
   const { source } = FIELDS[name];
-  return source ? property[source] : 0;
+  const value = source ? property[source] : 0;
+  return value === null ? null : Math.round(value);
 }
 
 /** Undefined for a default that comes from nowhere, such as a renovation cost of 0. */

@@ -9,9 +9,9 @@ import { type Drafts, omitDraft, parseDrafts } from './drafts';
 import { FIELD_NAMES, type FieldName, getDefaultValue, getOrigin, toOverride } from './fields';
 import type { FigureOrigin } from './OriginTag';
 
-export const IDLE_SAVE_DELAY_MS = 2000;
+const IDLE_SAVE_DELAY_MS = 2000;
 
-export interface FieldState {
+interface FieldState {
   text: string;
   error: string | undefined;
   origin: FigureOrigin | undefined;
@@ -42,6 +42,7 @@ export function useScenarioEditor(property: Property): ScenarioEditor {
   const scenario = { ...(savedScenario ?? EMPTY_SCENARIO), ...overrides };
   const hasOverrides = FIELD_NAMES.some((name) => scenario[name] !== null);
 
+  const getValue = (name: FieldName) => scenario[name] ?? getDefaultValue(property, name);
   const saveChanges = (changes: Partial<Scenario>) => dispatch(saveScenario(property.id, changes));
   useSaveWhenTypingStops(drafts, () => saveChanges(overrides));
 
@@ -50,7 +51,7 @@ export function useScenarioEditor(property: Property): ScenarioEditor {
     hasOverrides,
     canReset: hasOverrides || Object.keys(errors).length > 0,
     getField: (name) => {
-      const value = scenario[name] ?? getDefaultValue(property, name);
+      const value = getValue(name);
       return {
         text: drafts[name] ?? (value === null ? '' : formatNumberEntry(value, 'euros')),
         error: errors[name],
@@ -59,7 +60,8 @@ export function useScenarioEditor(property: Property): ScenarioEditor {
     },
     changeText: (name, text) => setDrafts((current) => ({ ...current, [name]: text })),
     finishEditing: (name) => {
-      if (name in overrides) {
+      const isLeftUnknown = drafts[name] === '' && getValue(name) === null;
+      if (name in overrides || isLeftUnknown) {
         saveChanges(overrides);
         setDrafts((current) => omitDraft(current, name));
       }

@@ -1,0 +1,227 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { AppState } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { EMPTY_SCENARIO, LIMITS } from '@/api';
+import { advanceTime, pressControl } from '@/testing';
+
+import * as photoPagerModule from '../photos/PhotoPager';
+import { enterFigure, getField, getSection, renderDetail } from '../testing/renderDetail';
+import { FIELD_NAMES, FIELDS } from './fields';
+
+/** Longer than the editor's pause and the queue's together. */
+const SYNC_TIME_MS = 5000;
+
+async function getServerScenario({ services, property }) {
+  await advanceTime(SYNC_TIME_MS);
+  return services.account.scenarios.get(property.id);
+}
+
+function typeTexts(label, texts) {
+  texts.forEach((text) => fireEvent.changeText(getField(label), text));
+}
+
+describe('typing', () => {
+  test.each([
+    ['Price offered', '128900', '−€200'],
+    ['Monthly rent', '950', '−€257'],
+    ['Charges', '160', '−€388'],
+    ['Property tax', '1920', '−€418'],
+    ['Renovation cost', '20000', '−€423'],
+  ])('in "%s" changes the cash flow at once', async (label, text, expectedCashFlow) => {
+    await renderDetail();
+
+    typeTexts(label, [text]);
+
+    expect(screen.getByLabelText(`Monthly cash flow: ${expectedCashFlow}`)).toBeOnTheScreen();
+  });
+
+  test('makes no request', async () => {
+    const { services } = await renderDetail();
+    const spies = Object.keys(services.api).map((name) => jest.spyOn(services.api, name));
+
+    for (const text of ['9', '95', '950']) {
+      typeTexts('Monthly rent', [text]);
+      await advanceTime(500);
+    }
+
+    expect(spies.flatMap((spy) => spy.mock.calls)).toEqual([]);
+  });
+
+  test('does not render the photos again', async () => {
+    const pagerSpy = jest.spyOn(photoPagerModule, 'PhotoPager');
+    await renderDetail({ photos: ['https://example.com/1.jpg'] });
+    expect(pagerSpy).toHaveBeenCalled();
+    pagerSpy.mockClear();
+
+    enterFigure('Monthly rent', '950');
+
+    expect(pagerSpy).not.toHaveBeenCalled();
+  });
+
+  test('keeps the cash flow in view above the keyboard', async () => {
+    const keyboardMock = jest.mocked(useKeyboardState);
+    await keyboardMock.withImplementation(
+      (select) => select({ isVisible: true, height: 300 }),
+      async () => {
+        await renderDetail();
+
+        typeTexts('Monthly rent', ['950']);
+
+        expect(getSection('Main figures').getByText('−€257/mo')).toBeOnTheScreen();
+      },
+    );
+  });
+
+  test.each(['140 000', '140,000', '140.000', '€140000'])('"%s" is €140,000', async (text) => {
+    await renderDetail();
+
+    enterFigure('Price offered', text);
+
+    expect(getField('Price offered')).toHaveDisplayValue('140,000');
+  });
+
+  test.each(['min', 'max'])(
+    'the %s of every field shows no NaN, Infinity or −€0',
+    async (bound) => {
+      await renderDetail();
+
+      FIELD_NAMES.forEach((name) =>
+        enterFigure(FIELDS[name].label, `${LIMITS.scenario[name][bound]}`),
+      );
+
+      expect(screen.queryByRole('alert')).toBeNull();
+      expect(screen.root).not.toHaveTextContent(/NaN|Infinity|−€0/);
+    },
+  );
+});
+
+describe('a valid figure is saved', () => {
+  test('after a pause in typing', async () => {
+    const detail = await renderDetail();
+
+    typeTexts('Monthly rent', ['950']);
+
+    expect(await getServerScenario(detail)).toMatchObject({ ...EMPTY_SCENARIO, monthlyRent: 950 });
+  });
+
+  test('when the screen closes with the field still focused', async () => {
+    const detail = await renderDetail();
+    typeTexts('Monthly rent', ['950']);
+
+    act(() => router.replace('/'));
+
+    expect(await getServerScenario(detail)).toMatchObject({ monthlyRent: 950 });
+  });
+
+  test('when the app leaves the foreground', async () => {
+    const listenerSpy = jest.spyOn(AppState, 'addEventListener').mockClear();
+    const { services, property } = await renderDetail();
+    typeTexts('Monthly rent', ['950']);
+
+    act(() => listenerSpy.mock.calls.forEach(([, listener]) => listener('background')));
+    await advanceTime(1500);
+
+    expect(services.account.scenarios.get(property.id)).toMatchObject({ monthlyRent: 950 });
+  });
+
+  test('as no override when it equals the figure of the listing', async () => {
+    const detail = await renderDetail({}, { scenario: { priceOffered: 140_000 } });
+
+    enterFigure('Price offered', '150000');
+
+    expect(await getServerScenario(detail)).toMatchObject(EMPTY_SCENARIO);
+  });
+});
+
+describe('an invalid figure', () => {
+  const INVALID_ENTRIES = [
+    ['empty', ['90', '9', ''], /^Enter an amount/],
+    ['negative', ['-900'], /^Enter at least/],
+    ['absurd', ['9000', '90000', '900000000'], /^Enter at most/],
+    ['not a number', ['9oo'], /^That is not an amount/],
+  ];
+
+  test.each(INVALID_ENTRIES)('that is %s gets a message', async (_, texts, expectedMessage) => {
+    await renderDetail();
+
+    typeTexts('Monthly rent', texts);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+
+  test.each(INVALID_ENTRIES)('that is %s leaves the saved scenario alone', async (_, texts) => {
+    const detail = await renderDetail({}, { scenario: { monthlyRent: 900 } });
+
+    typeTexts('Monthly rent', texts);
+    fireEvent(getField('Monthly rent'), 'blur');
+
+    expect(await getServerScenario(detail)).toMatchObject({ monthlyRent: 900 });
+    expect(screen.getByLabelText('Rent /mo: €900')).toBeOnTheScreen();
+  });
+
+  test('is dropped when an unknown figure is left empty', async () => {
+    await renderDetail({ estRentMonthly: null });
+    typeTexts('Monthly rent', ['8']);
+
+    enterFigure('Monthly rent', '');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+});
+
+describe('a saved scenario', () => {
+  const SCENARIO = { priceOffered: 140_000, monthlyRent: 900 };
+
+  test('is marked beside the asking price', async () => {
+    await renderDetail({}, { scenario: SCENARIO });
+
+    expect(screen.getByRole('heading', { name: '€150,000' })).toBeOnTheScreen();
+    expect(screen.getByText('at an offer of €140,000')).toBeOnTheScreen();
+  });
+
+  test('is cleared by one reset', async () => {
+    const detail = await renderDetail({}, { scenario: SCENARIO });
+
+    await pressControl('Reset figures');
+
+    expect(getField('Price offered')).toHaveDisplayValue('150,000');
+    expect(await getServerScenario(detail)).toMatchObject(EMPTY_SCENARIO);
+  });
+
+  test('returns when the reset is undone', async () => {
+    const detail = await renderDetail({}, { scenario: SCENARIO });
+    await pressControl('Reset figures');
+
+    await pressControl('Undo');
+
+    expect(await getServerScenario(detail)).toMatchObject(SCENARIO);
+  });
+});
+
+test('only an estimated input is marked "Estimated"', async () => {
+  await renderDetail({ estimatedFields: ['propertyTax'] });
+
+  expect(screen.getByLabelText('Your numbers')).toHaveTextContent(
+    /Monthly rentFrom listing.*ChargesFrom listing.*Property taxEstimated.*Renovation cost/,
+  );
+});
+
+test('"Use as price offered" replaces the text being typed in the field', async () => {
+  await renderDetail();
+  typeTexts('Price offered', ['14']);
+
+  await pressControl(/Maximum offer/);
+  await pressControl('Use as price offered');
+
+  expect(getField('Price offered')).toHaveDisplayValue('93,400');
+});
+
+test('"Edit financing" opens the profile editor', async () => {
+  await renderDetail();
+
+  await pressControl('Edit financing');
+
+  expect(screen).toHavePathname('/profile');
+});

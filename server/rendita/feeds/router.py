@@ -7,6 +7,7 @@ from fastapi import APIRouter, Depends, Request
 from fastapi.concurrency import run_in_threadpool
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from starlette.datastructures import UploadFile
+from starlette.requests import ClientDisconnect
 
 from rendita.errors import InvalidRequestError, PayloadTooLargeError, UnauthenticatedError
 from rendita.feeds.schemas import FeedReport
@@ -60,10 +61,12 @@ async def upload_feed(request: Request, platform: str) -> FeedReport:
     """Import a platform's complete inventory from a Poliris CSV or ZIP file."""
     async with aiofiles.tempfile.TemporaryDirectory() as directory:
         path = Path(directory) / "feed"
-        await _save_upload(request, path)
         source = PolirisSource(platform, path)
         try:
+            await _save_upload(request, path)
             report = await run_in_threadpool(ingest_source, request.app.state.engine, source)
+        except ClientDisconnect as error:
+            raise InvalidRequestError("The upload was interrupted.") from error
         except FeedTooLargeError as error:
             raise PayloadTooLargeError(f"The feed was not imported: {error}.") from error
         except SourceError as error:

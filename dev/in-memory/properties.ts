@@ -12,7 +12,7 @@ export function buildProperty(overrides: Partial<Property> = {}): Property {
   builtCount += 1;
   const price = overrides.price ?? 150_000;
   return {
-    id: `00000000-0000-4000-8000-${String(builtCount).padStart(12, '0')}`,
+    id: `00000000-0000-4000-8000-${builtCount.toString(16).padStart(12, '0')}`,
     sourceRefs: [
       { platform: 'Sample', externalId: String(builtCount), url: null, lastSeenAt: LAST_SEEN_AT },
     ],

@@ -39,6 +39,8 @@ export type QueueEntry<Kind extends RecordKind = RecordKind> = SyncedRecord<Kind
   deviceTime: number;
 };
 
-export function getRecordKey({ kind, subjectId }: Pick<Edit, 'kind' | 'subjectId'>): string {
+export type RecordIdentity = Pick<Edit, 'kind' | 'subjectId'>;
+
+export function getRecordKey({ kind, subjectId }: RecordIdentity): string {
   return `${kind}:${subjectId}`;
 }

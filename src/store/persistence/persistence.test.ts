@@ -91,7 +91,7 @@ describe('a corrupt entry', () => {
   test('drops the decision cursor, so that a lost decision is fetched again', () => {
     const { dispatch, storage, restart, ids } = setUp();
     dispatch(checkpointReached({ decisionCursor: '42' }));
-    storage.set(`${USER_PREFIX}confirmed/decision:${ids[0]}`, '{');
+    storage.set(`${USER_PREFIX}confirmed/${ids[0].slice(-2)}`, '{');
     restart();
     expect(restart().getState().checkpoints.decisionCursor).toBeNull();
   });
@@ -103,8 +103,8 @@ test('data stored in format v1 opens whole', () => {
   const storedValues = {
     'queue/decision:p1':
       '{"kind":"decision","subjectId":"p1","values":{"value":"like","priceAtDecision":150000},"editedAt":1799571600000,"deviceTime":1799571600000,"entryId":"e1"}',
-    'confirmed/note:p1':
-      '{"kind":"note","subjectId":"p1","values":{"text":"Sea view"},"editedAt":1799571500000}',
+    'confirmed/p1':
+      '{"note:p1":{"kind":"note","subjectId":"p1","values":{"text":"Sea view"},"editedAt":1799571500000}}',
     history: '[{"propertyId":"p1","previous":{"value":"none","priceAtDecision":null}}]',
     clock: '{"offsetMs":5000,"lastEditedAt":1799571600000}',
     preferences: '{"hasSeenGestureHint":true}',

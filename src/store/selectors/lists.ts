@@ -1,12 +1,18 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { Decision, DecisionValue, Property, Scenario } from '@/api';
-import { type BasicMetrics, findPriceCutSinceDecision, type PriceCut } from '@/finance';
+import {
+  type BasicMetrics,
+  computeBasicMetrics,
+  findPriceCutSinceDecision,
+  type PriceCut,
+  toFinanceInputs,
+} from '@/finance';
 
-import type { SyncedRecord } from '../records';
+import { getRecordKey, type SyncedRecord } from '../records';
 import type { RootState } from '../rootReducer';
-import { getMetrics } from './metrics';
-import { selectIsDecisionPending, selectProfile, selectScenario } from './records';
+import { listConfirmedRecords, type Shard } from '../slices/confirmed';
+import { hasOverride, selectProfile } from './records';
 
 export type ListName = Exclude<DecisionValue, 'none'>;
 
@@ -27,13 +33,25 @@ const selectQueue = (state: RootState) => state.queue;
 const selectConfirmed = (state: RootState) => state.confirmed;
 const selectProperties = (state: RootState) => state.properties;
 
+const selectRecords = createSelector([selectConfirmed, selectQueue], (confirmed, queue) => [
+  ...listConfirmedRecords(confirmed).filter((record) => !(getRecordKey(record) in queue)),
+  ...Object.values(queue),
+]);
+
 /** Likes and passes, the most recent first. */
-export const selectDecisions = createSelector([selectConfirmed, selectQueue], (confirmed, queue) =>
-  Object.values<SyncedRecord>({ ...confirmed, ...queue })
+export const selectDecisions = createSelector([selectRecords], (records) =>
+  records
     .filter(isDecision)
     .filter(({ values }) => values.value !== 'none')
     .sort((left, right) => right.editedAt - left.editedAt),
 );
+
+const selectScenariosByPropertyId = createSelector([selectRecords], (records) => {
+  const scenarios = records
+    .filter((record) => record.kind === 'scenario')
+    .filter(({ values }) => hasOverride(values));
+  return new Map(scenarios.map(({ subjectId, values }) => [subjectId, values]));
+});
 
 function findCutSince(decision: Decision, property: Property | undefined): PriceCut | null {
   if (decision.value === 'none' || property?.status !== 'active') return null;
@@ -42,21 +60,19 @@ function findCutSince(decision: Decision, property: Property | undefined): Price
 
 const createListSelector = (listName: ListName) =>
   createSelector(
-    [selectDecisions, selectConfirmed, selectQueue, selectProperties, selectProfile],
-    (decisions, confirmed, queue, properties, profile) =>
-      decisions.flatMap(({ subjectId, values }): ListItem[] => {
-        const property = properties[subjectId];
-        if (!property || values.value !== listName) return [];
-        const scenario = selectScenario({ queue, confirmed }, subjectId);
-        return [
-          {
-            property,
-            scenario,
-            metrics: getMetrics(profile, property, scenario),
-            priceCut: findCutSince(values, property),
-            isPending: selectIsDecisionPending({ queue }, subjectId),
-          },
-        ];
+    [selectDecisions, selectScenariosByPropertyId, selectProperties, selectProfile],
+    (decisions, scenarios, properties, profile) =>
+      decisions.flatMap((decision): ListItem | [] => {
+        const property = properties[decision.subjectId];
+        if (!property || decision.values.value !== listName) return [];
+        const scenario = scenarios.get(property.id) ?? null;
+        return {
+          property,
+          scenario,
+          metrics: computeBasicMetrics(toFinanceInputs(property, scenario), profile),
+          priceCut: findCutSince(decision.values, property),
+          isPending: 'entryId' in decision,
+        };
       }),
   );
 
@@ -66,25 +82,21 @@ const LIST_SELECTORS = { like: createListSelector('like'), pass: createListSelec
 export const selectListItems = (state: RootState, listName: ListName): ListItem[] =>
   LIST_SELECTORS[listName](state);
 
-const findKeysWithPriceCut = (
-  records: Record<string, SyncedRecord>,
-  properties: RootState['properties'],
-) =>
-  Object.keys(records).filter((key) => {
-    const record = records[key];
-    return (
-      record && isDecision(record) && findCutSince(record.values, properties[record.subjectId])
-    );
-  });
+const findKeysWithPriceCut = weakMapMemoize((records: Shard, properties: RootState['properties']) =>
+  Object.values(records)
+    .filter(
+      (record) => isDecision(record) && findCutSince(record.values, properties[record.subjectId]),
+    )
+    .map(getRecordKey),
+);
 
-const findConfirmedKeysWithPriceCut = lruMemoize(findKeysWithPriceCut);
-
-/** The tab bar selects this at every swipe, so a swipe examines only the queue. */
+/** The tab bar selects this at every swipe, so only the queue and a changed shard are examined. */
 export const selectPriceCutCount = createSelector(
   [selectConfirmed, selectQueue, selectProperties],
   (confirmed, queue, properties) =>
-    findConfirmedKeysWithPriceCut(confirmed, properties).filter((key) => !(key in queue)).length +
-    findKeysWithPriceCut(queue, properties).length,
+    Object.values(confirmed)
+      .flatMap((shard) => findKeysWithPriceCut(shard, properties))
+      .filter((key) => !(key in queue)).length + findKeysWithPriceCut(queue, properties).length,
 );
 
 /** Until it is `ready`, an empty list may only be one that this device has not downloaded yet. */

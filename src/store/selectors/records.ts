@@ -10,15 +10,18 @@ import {
 
 import { ACCOUNT_SUBJECT, getRecordKey, type RecordKind, type SyncedRecord } from '../records';
 import type { RootState } from '../rootReducer';
+import { findConfirmedRecord } from '../slices/confirmed';
 
 /** The record as the user sees it: their unsent edit, or else the server's. */
 export function selectRecord<Kind extends RecordKind>(
-  state: Pick<RootState, 'queue' | 'confirmed'>,
+  state: RootState,
   kind: Kind,
   subjectId = ACCOUNT_SUBJECT,
 ): SyncedRecord<Kind> | undefined {
-  const key = getRecordKey({ kind, subjectId });
-  return (state.queue[key] ?? state.confirmed[key]) as SyncedRecord<Kind> | undefined;
+  const identity = { kind, subjectId };
+  const record =
+    state.queue[getRecordKey(identity)] ?? findConfirmedRecord(state.confirmed, identity);
+  return record as SyncedRecord<Kind> | undefined;
 }
 
 export const selectProfile = (state: RootState): FinancingProfile =>
@@ -36,13 +39,13 @@ export const selectIsOnboarded = (state: RootState): boolean =>
 export const selectDecisionValue = (state: RootState, propertyId: string): DecisionValue =>
   selectRecord(state, 'decision', propertyId)?.values.value ?? 'none';
 
+export const hasOverride = (scenario: Scenario): boolean =>
+  Object.values(scenario).some((value) => value !== null);
+
 /** Null unless the scenario overrides a figure. */
-export function selectScenario(
-  state: Pick<RootState, 'queue' | 'confirmed'>,
-  propertyId: string,
-): Scenario | null {
+export function selectScenario(state: RootState, propertyId: string): Scenario | null {
   const scenario = selectRecord(state, 'scenario', propertyId)?.values;
-  return scenario && Object.values(scenario).some((value) => value !== null) ? scenario : null;
+  return scenario && hasOverride(scenario) ? scenario : null;
 }
 
 export const selectNote = (state: RootState, propertyId: string): string =>
@@ -53,9 +56,3 @@ export const selectPendingCount = (state: RootState): number => Object.keys(stat
 /** The device is online, yet its edits wait because the server failed. */
 export const selectIsSyncFailing = (state: RootState): boolean =>
   state.connection.isOnline && state.connection.isFailing.queue && selectPendingCount(state) > 0;
-
-/** Whether the decision on the property has not reached the server yet. */
-export const selectIsDecisionPending = (
-  state: Pick<RootState, 'queue'>,
-  propertyId: string,
-): boolean => getRecordKey({ kind: 'decision', subjectId: propertyId }) in state.queue;

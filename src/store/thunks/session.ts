@@ -5,10 +5,11 @@ import { pruneStack } from './stack';
 import { eraseUserState } from '../persistence/erase';
 import { readUserState } from '../persistence/read';
 import { type AppThunk, type RootState, userStateRestored } from '../rootReducer';
+import { listConfirmedRecords } from '../slices/confirmed';
 import { sessionEnded, type SessionEndReason, sessionStarted } from '../slices/session';
 
 function findUnusedPropertyIds({ properties, stack, confirmed, queue }: RootState): string[] {
-  const records = [...Object.values(confirmed), ...Object.values(queue)];
+  const records = [...listConfirmedRecords(confirmed), ...Object.values(queue)];
   const usedIds = new Set([...stack.cardIds, ...records.map(({ subjectId }) => subjectId)]);
   return Object.keys(properties).filter((propertyId) => !usedIds.has(propertyId));
 }

@@ -107,7 +107,9 @@ test('only the first provider sign-in asks for the disclaimer and the financing'
   await page.goto('/');
   await getButton(page, 'Continue with Google').tap();
   await getButton(page, 'Accept and create account').tap();
-  const onboardingSaved = page.waitForResponse((response) => response.request().method() === 'PATCH');
+  const onboardingSaved = page.waitForResponse(
+    (response) => response.request().method() === 'PATCH',
+  );
   await getButton(page, 'Skip').tap();
   await onboardingSaved;
   await page.getByRole('tab', { name: 'Settings' }).tap();

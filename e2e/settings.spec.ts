@@ -25,6 +25,7 @@ test('acceptance 12: deletion returns to Welcome, and the old password fails', a
   await deleteAccountInSettings(page);
 
   await expect(page.getByText(DELETED_MESSAGE)).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await submitSignIn(page, account);
   await expect(page.getByText('Wrong email address or password.')).toBeVisible();
 });

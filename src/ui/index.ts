@@ -17,6 +17,7 @@ export * from './SegmentedControl';
 export * from './Sheet';
 export * from './Skeleton';
 export * from './Slider';
+export * from './TabBarFade';
 export * from './tabBarLayout';
 export * from './Text';
 export * from './TextButton';

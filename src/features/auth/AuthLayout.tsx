@@ -17,6 +17,15 @@ const FOCUSED_FIELD_MARGIN = 104;
 /** Below this width the display size would wrap the headline onto a third line. */
 const DISPLAY_TITLE_MIN_WIDTH = 375;
 
+const { welcomeBackground } = fixedColors;
+/** Eased, since a linear fade shows a band where it ends. */
+const FADE_COLORS = [
+  `${welcomeBackground}00`,
+  `${welcomeBackground}59`,
+  `${welcomeBackground}D9`,
+  welcomeBackground,
+] as const;
+
 interface AuthLayoutProps extends PropsWithChildren {
   header: ReactNode;
   title: string;
@@ -41,7 +50,7 @@ export function AuthLayout({ header, title, children }: AuthLayoutProps) {
         contentContainerStyle={styles.content}
       >
         <View
-          className="grow overflow-hidden px-6 pb-10"
+          className="-mb-4 grow overflow-hidden px-6 pb-12"
           style={{ paddingTop: Math.max(insets.top, 8) }}
         >
           <Illustration />
@@ -60,22 +69,21 @@ export function AuthLayout({ header, title, children }: AuthLayoutProps) {
 
 /** Fades out where its parent ends, so the form is legible whatever height it leaves. */
 function Illustration() {
-  const { welcomeBackground } = fixedColors;
   return (
     <View pointerEvents="none" aria-hidden style={StyleSheet.absoluteFill}>
       <View style={styles.overlayFrame}>
         <Image source={welcomeImage} accessibilityLabel="" style={styles.image} />
         <Gradient name="welcomePhoto" direction="vertical" />
       </View>
-      <LinearGradient colors={[`${welcomeBackground}00`, welcomeBackground]} style={styles.fade} />
+      <LinearGradient colors={FADE_COLORS} style={styles.fade} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  background: { flex: 1, backgroundColor: fixedColors.welcomeBackground },
+  background: { flex: 1, backgroundColor: welcomeBackground },
   content: { flexGrow: 1 },
   overlayFrame: { width: '100%', aspectRatio: 390 / 844 },
   image: { width: '100%', aspectRatio: 1170 / 2000 },
-  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 56 },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 88 },
 });

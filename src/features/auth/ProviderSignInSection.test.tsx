@@ -19,7 +19,11 @@ it('hides the button when the platform has no client ID', async () => {
 });
 
 it('disables the button offline', async () => {
-  await renderApp({ isSignedIn: false, isOnline: false, services: { signInWithProvider: jest.fn() } });
+  await renderApp({
+    isSignedIn: false,
+    isOnline: false,
+    services: { signInWithProvider: jest.fn() },
+  });
   expect(screen.getByRole('button', { name: 'Continue with Google' })).toBeDisabled();
 });
 
@@ -32,6 +36,12 @@ it('shows a new user the disclaimer before creating the account', async () => {
   const { database } = await signInWith(async () => `dev:${NEW_EMAIL}`);
   expect(screen.getByText(DISCLAIMER_SUMMARY)).toBeOnTheScreen();
   expect(database.accounts.has(NEW_EMAIL)).toBe(false);
+});
+
+it('expands the full disclaimer in the sheet', async () => {
+  await signInWith(async () => `dev:${NEW_EMAIL}`);
+  await pressControl('Full disclaimer');
+  expect(screen.getByText('Tax is simplified')).toBeOnTheScreen();
 });
 
 it('creates the account on acceptance, without prompting the provider again', async () => {

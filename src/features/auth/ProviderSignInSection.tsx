@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { hasErrorCode } from '@/api';
-import { DisclaimerText } from '@/features/legal';
 import { useAsyncAction } from '@/lib/useAsyncAction';
 import type { ProviderSignIn } from '@/services/providerSignIn';
 import { selectIsOnline, useAppDispatch, useAppSelector } from '@/store';
 import { signInWithIdToken } from '@/sync';
-import { Button, Sheet, Text } from '@/ui';
+import { Button, Text } from '@/ui';
 
+import { DisclaimerSheet } from './DisclaimerSheet';
 import { RequestErrorNotice } from './RequestErrorNotice';
 
 /** A first sign-in creates an account, so the server asks for the disclaimer's acceptance. */
@@ -53,18 +53,11 @@ export function ProviderSignInSection({ requestIdToken }: { requestIdToken: Prov
         </Text>
         <View className="h-px flex-1 bg-border-strong" />
       </View>
-      <Sheet
-        title="Before you start"
+      <DisclaimerSheet
         isOpen={newUserIdToken !== null}
+        onAccept={acceptDisclaimer}
         onClose={() => setNewUserIdToken(null)}
-      >
-        <DisclaimerText />
-        <Button
-          label="Accept and create account"
-          containerStyle={{ marginTop: 24 }}
-          onPress={acceptDisclaimer}
-        />
-      </Sheet>
+      />
     </View>
   );
 }

@@ -22,7 +22,7 @@ export function UnverifiedEmailNotice({ email }: { email: string }) {
       tone="warning"
       icon="mail-unread-outline"
       title="Confirm your email address."
-      message={`Open the link we sent to ${email} before your next sign-in.`}
+      message={`We sent a link to ${email}.`}
     >
       {resend.status === 'failed' && (
         <Text role="alert" variant="subhead" weight="semibold" color="warning" className="mt-2">

@@ -1,4 +1,4 @@
-import { ConfirmationSheet } from '@/ui/ConfirmationSheet';
+import { ConfirmationSheet } from '@/ui';
 
 interface DiscardChangesSheetProps {
   isOpen: boolean;

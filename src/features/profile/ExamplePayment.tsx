@@ -17,7 +17,7 @@ export function ExamplePayment() {
   const loan = loanTerms && computeLoan(EXAMPLE_PURCHASE, { ...savedProfile, ...loanTerms });
 
   return (
-    <View className="min-h-16 flex-row items-center gap-3 rounded-control bg-accent-tint px-3.5 py-3">
+    <View className="min-h-14 flex-row items-center gap-3 rounded-control bg-accent-tint px-3.5 py-2">
       <Icon name="calculator-outline" color="accent" />
       {loan ? (
         <Text variant="subhead" color="accent" className="flex-1">

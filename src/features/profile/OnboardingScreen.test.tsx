@@ -31,7 +31,7 @@ it('saves all ten fields and opens the stack', async () => {
     Insurance: '0.12',
     'Notary fees': '7,5',
     'Marginal tax rate': '41',
-    Vacancy: '0,5',
+    'Vacant months': '0,5',
     'Holding period': '15',
     'Price growth': '-1',
   });
@@ -77,7 +77,7 @@ it('reports a failed save and sends it again later', async () => {
 
 it('explains the focused field', async () => {
   await renderScreen();
-  fireEvent(screen.getByLabelText('Vacancy'), 'focus');
+  fireEvent(screen.getByLabelText('Vacant months'), 'focus');
   expect(screen.getByText('The months each year without a paying tenant.')).toBeOnTheScreen();
 });
 
@@ -92,7 +92,7 @@ it.each([
   ['a rate of zero', { 'Interest rate': '0' }, /repay €627 a month/],
   ['a cash purchase', { 'Down payment': '600,000' }, /need no loan/],
   ['an empty loan field', { Term: '' }, /Complete the loan/],
-  ['an empty field outside the loan', { Vacancy: '' }, /repay €866 a month/],
+  ['an empty field outside the loan', { 'Vacant months': '' }, /repay €866 a month/],
 ])('shows the example payment for %s', async (_, fields, expectedText) => {
   await renderScreen();
   await fillFields(fields);

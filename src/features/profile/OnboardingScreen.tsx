@@ -26,7 +26,7 @@ export function OnboardingScreen() {
         <TextButton label="Skip" onPress={isDirty ? confirmSkip : finishOnboarding} />
       </LargeHeader>
       <FormLayout footer={<Button label="Save and start swiping" onPress={save} />}>
-        <Text variant="callout" color="secondary">
+        <Text variant="subhead" color="secondary">
           Every cash flow is worked out from these figures. You can change them at any time.
         </Text>
         <FormProvider {...form}>

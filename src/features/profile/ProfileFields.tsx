@@ -31,7 +31,7 @@ export function ProfileFields() {
   const rowProps = { hintedField, onFieldFocus: setHintedField };
 
   return (
-    <View className="mt-4 gap-5">
+    <View className="mt-3 gap-4">
       <FieldGroup title="Loan">
         <FieldRow names={['downPayment', 'termYears']} {...rowProps} />
         <FieldRow names={['loanRatePct', 'insuranceRatePct', 'notaryFeesPct']} {...rowProps} />

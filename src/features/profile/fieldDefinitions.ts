@@ -59,9 +59,9 @@ export const FIELD_DEFINITIONS: Record<NumberFieldName, FieldDefinition> = {
     nextField: 'vacancyMonths',
   },
   vacancyMonths: {
-    label: 'Vacancy',
+    label: 'Vacant months',
     unit: 'plain',
-    suffix: 'mo a year',
+    suffix: 'a year',
     hint: 'The months each year without a paying tenant.',
     nextField: 'holdYears',
   },

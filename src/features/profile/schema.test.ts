@@ -6,7 +6,12 @@ const parseWith = (fields) =>
   profileSchema.safeParse({ ...toFormValues(DEFAULT_PROFILE), ...fields });
 
 it('reads back the profile that filled the form', () => {
-  const profile = { ...DEFAULT_PROFILE, downPayment: 1234.5, loanRatePct: 3.125, priceGrowthPct: -0.5 };
+  const profile = {
+    ...DEFAULT_PROFILE,
+    downPayment: 1234.5,
+    loanRatePct: 3.125,
+    priceGrowthPct: -0.5,
+  };
   expect(profileSchema.parse(toFormValues(profile))).toEqual(profile);
 });
 

@@ -89,7 +89,7 @@ function FinalStep({ email, onCancel }: { email: string; onCancel: () => void })
         <Notice
           tone="danger"
           icon="alert-circle-outline"
-          title="The deletion was not confirmed."
+          title="Deletion failed."
           message={getErrorMessage(deletion.error)}
         />
       )}

@@ -120,7 +120,7 @@ describe('deletion', () => {
     const { api } = await openFinalStep();
     jest.spyOn(api, 'deleteAccount').mockRejectedValue(new ApiError('server'));
     await pressControl('Delete for good');
-    expect(screen.getByText(/The deletion was not confirmed/)).toBeOnTheScreen();
+    expect(screen.getByText(/Deletion failed/)).toBeOnTheScreen();
     expect(queryWelcome()).toBeNull();
   });
 });

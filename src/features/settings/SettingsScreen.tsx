@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { UnverifiedEmailNotice } from '@/features/auth';
 import { selectUser, useAppSelector } from '@/store';
-import { LargeHeader, Screen, Text, useTabBarClearance } from '@/ui';
+import { LargeHeader, Screen, TabBarFade, Text, useTabBarClearance } from '@/ui';
 
 import { AccountGroup } from './AccountGroup';
 import { FinancingCard } from './FinancingCard';
@@ -23,7 +23,7 @@ export function SettingsScreen() {
     <Screen>
       <LargeHeader title="Settings" />
       <ScrollView>
-        <View className="gap-[18px] px-4" style={{ paddingBottom: tabBarClearance + 8 }}>
+        <View className="gap-[18px] px-4" style={{ paddingBottom: tabBarClearance + 24 }}>
           {!user.isEmailVerified && <UnverifiedEmailNotice email={user.email} />}
           <FinancingCard />
           <SearchGroup />
@@ -35,6 +35,7 @@ export function SettingsScreen() {
           </Text>
         </View>
       </ScrollView>
+      <TabBarFade />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import type { User } from '@/api';
 import { formatCount } from '@/lib/format';
 import { selectPendingCount, useAppDispatch, useAppSelector } from '@/store';
 import { signOut } from '@/sync';
-import { ConfirmationSheet } from '@/ui/ConfirmationSheet';
+import { ConfirmationSheet } from '@/ui';
 
 import { SettingsRow } from './SettingsRow';
 

@@ -107,7 +107,7 @@ def test_year_gives_the_construction_period(year, expected):
     "url",
     [
         "javascript:alert(1)",
-        "file:///etc/hosts",
+        "ftp://agency.test/1",
         "//agency.test/1",
         "https://",
         "https://agency.test@other.test/",

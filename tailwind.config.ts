@@ -6,7 +6,10 @@ const colors = Object.keys(themeColors.light).map((role) => [role, `var(--color-
 const borderRadii = Object.entries(radii).map(([name, radius]) => [name, `${radius}px`]);
 
 export default {
-  content: { relative: true, files: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'] },
+  content: {
+    relative: true,
+    files: ['./app/**/*.tsx', './src/**/*.{ts,tsx}', '!./src/**/generated/**'],
+  },
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset has no module types.
   presets: [require('nativewind/preset')],
   darkMode: 'class',

@@ -1,6 +1,8 @@
 import type { Locator } from '@playwright/test';
 
 const STEP_COUNT = 8;
+/** A finger lifted in motion starts a fling, and Chromium spends the next tap on stopping it. */
+const REST_TIME_MS = 150;
 
 /** Presses the centre of `target` and moves the finger. The returned function lifts it. */
 export async function startDrag(target: Locator, offset: { x: number; y: number }) {
@@ -17,6 +19,7 @@ export async function startDrag(target: Locator, offset: { x: number; y: number 
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
   }
   return async () => {
+    await target.page().waitForTimeout(REST_TIME_MS);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   };
 }

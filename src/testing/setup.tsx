@@ -1,3 +1,5 @@
+import '@shopify/flash-list/jestSetup';
+
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
@@ -21,3 +23,7 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
 }));
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock'));
+// The router's renderer installs Reanimated's mock, which lacks hooks and stable shared values.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+// FlashList's setup gives its rows a size, but also replaces the list with a missing export.
+jest.unmock('@shopify/flash-list');

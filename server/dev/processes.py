@@ -28,6 +28,10 @@ class ApiServer:
     url: str
     log_path: Path
 
+    @property
+    def events_url(self) -> str:
+        return self.url.replace("http", "ws") + "/events"
+
     def create_client(self, token: str | None = None) -> httpx.Client:
         headers = {"Authorization": f"Bearer {token}"} if token else {}
         return httpx.Client(
@@ -37,7 +41,7 @@ class ApiServer:
     @contextmanager
     def open_event_socket(self, token: str) -> Iterator[ClientConnection]:
         """Yield a socket that has received its `ready` event."""
-        with connect(self.url.replace("http", "ws") + "/events", proxy=None) as event_socket:
+        with connect(self.events_url, proxy=None, max_queue=None) as event_socket:
             event_socket.send(EventSubscription(token=token).model_dump_json())
             ReadyEvent.model_validate_json(event_socket.recv(TIMEOUT_SECONDS))
             yield event_socket

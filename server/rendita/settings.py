@@ -13,6 +13,8 @@ from pydantic import (
     field_validator,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 from rendita.feeds.tokens import FeedTokens
 
@@ -41,6 +43,16 @@ class DatabaseSettings(EnvironmentSettings):
     """All that migrations and imports need."""
 
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+
+    @field_validator("database_url")
+    @classmethod
+    def reject_malformed_url(cls, url: str) -> str:
+        try:
+            make_url(url)
+        except (ArgumentError, ValueError):
+            # The parser's message can quote part of the password.
+            raise ValueError("must look like postgresql://user:password@host:port/name") from None
+        return url
 
 
 class ApiSettings(DatabaseSettings):

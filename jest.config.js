@@ -16,12 +16,10 @@ function createPlatformProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/map-page'].filter(
-      require('node:fs').existsSync,
-    ),
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/map-page'],
     testMatch: ['**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.tsx'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/src/testing/emptyModule.ts',

@@ -1,6 +1,7 @@
 import { type APIRequestContext, expect, type Page, request } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
+import { submitSignIn } from './accountForms';
 import { API_URL } from './environment';
 
 export interface Account {
@@ -51,10 +52,8 @@ export async function createAccount(client: APIRequestContext): Promise<Account>
   return { ...credentials, token };
 }
 
-export async function signIn(page: Page, { email, password }: Omit<Account, 'token'>) {
+export async function signIn(page: Page, credentials: Omit<Account, 'token'>) {
   await page.goto('/');
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).tap();
+  await submitSignIn(page, credentials);
   await expect(page.getByRole('tab', { name: 'Discover' })).toBeVisible();
 }

@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './catalogue';
+export * from './decisions';
 export * from './environment';
 export * from './fixtures';
 export * from './screenshots';

@@ -1,12 +1,11 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { type ListItem, useAppDispatch } from '@/store';
 import { refresh } from '@/sync';
 import { useTheme } from '@/theme';
-import { useTabBarClearance } from '@/ui';
+import { TabBarFade, useTabBarClearance } from '@/ui';
 
 import { COMPARE_BUTTON_HEIGHT } from './useCompareSelection';
 
@@ -49,12 +48,7 @@ export function PropertyList({ items, renderItem, emptyContent }: PropertyListPr
           />
         }
       />
-      <LinearGradient
-        pointerEvents="none"
-        colors={[`${colors.background}00`, colors.background]}
-        locations={[0, 0.8]}
-        style={{ position: 'absolute', left: 0, right: 0, bottom: 0, height: clearance + 24 }}
-      />
+      <TabBarFade />
     </View>
   );
 }

@@ -28,7 +28,7 @@ export function CardIndicators({ property, isCompact }: CardIndicatorsProps) {
       className={`flex-row justify-between gap-1 ${isCompact ? 'min-h-[46px]' : 'min-h-[52px]'}`}
     >
       {COLUMN_INDEXES.map((columnIndex) => (
-        <View key={columnIndex} className="min-w-[26%] shrink justify-between">
+        <View key={columnIndex} className="min-w-[29%] shrink justify-between">
           {cells
             .filter((_cell, index) => index % COLUMN_INDEXES.length === columnIndex)
             .map((cell) => (

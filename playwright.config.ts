@@ -39,6 +39,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testDir: 'e2e/benchmarks', testMatch: '*.ts', timeout: 600_000 },
     { name: 'accessibility', ...SCREEN_STATES },
     ...PHONE_VIEWPORTS.map((viewport) => ({
       name: `screens-${viewport.width}`,

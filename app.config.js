@@ -34,6 +34,7 @@ module.exports = {
   },
   plugins: [
     'expo-router',
+    require('./plugins/withIosBackupExclusion'),
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

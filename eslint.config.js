@@ -62,7 +62,7 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['*.js', 'dev/*.js'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   // Playwright names a fixture's callback `use`, which this rule mistakes for React's hook.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);

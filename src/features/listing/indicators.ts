@@ -35,7 +35,7 @@ export function getIndicators(property: Property): Indicator[] {
     bedrooms !== null &&
       createIndicator(
         { material: 'bed-queen-outline' },
-        formatCount(bedrooms, 'bedroom'),
+        bedrooms === 0 ? 'No bedroom' : formatCount(bedrooms, 'bedroom'),
         String(bedrooms),
       ),
     rentalMode !== 'unknown' &&

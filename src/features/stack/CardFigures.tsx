@@ -50,13 +50,13 @@ export function CardFigures({ property, metrics, isCompact }: CardFiguresProps) 
           />
         </View>
       )}
-      <View className={`flex-row items-center gap-2 ${isCompact ? 'min-h-[22px]' : 'min-h-7'}`}>
+      <View className={`flex-row items-center gap-1 ${isCompact ? 'min-h-[22px]' : 'min-h-7'}`}>
         <MarketGapBadge property={property} marketGapPct={metrics.marketGapPct} size={badgeSize} />
         <View className="ml-auto">
           {property.needsRenovation ? (
             <Badge
               label={RENOVATION_INDICATOR.label}
-              icon={RENOVATION_INDICATOR.icon}
+              icon={isCompact ? undefined : RENOVATION_INDICATOR.icon}
               size={badgeSize}
             />
           ) : (

@@ -8,14 +8,17 @@ import { selectArea, selectRemainingCount, useAppSelector } from '@/store';
 import { shadows } from '@/theme';
 import { CountBadge, Icon, IconButton, Text, Touchable } from '@/ui';
 
+import { useIsCompact } from './useIsCompact';
+
 export function StackHeader() {
   const area = useAppSelector(selectArea);
+  const isCompact = useIsCompact();
   const [areFiltersOpen, setAreFiltersOpen] = useState(false);
   const filterCount = countActiveFilters(area);
   const radius = formatDistance(area.radiusKm);
 
   return (
-    <View className="flex-row items-center gap-3 px-4 pb-2.5 pt-1">
+    <View className="flex-row items-center gap-2 px-4 pb-2.5 pt-1">
       <Touchable
         aria-label={`Search area: ${area.cityName}, ${radius}`}
         onPress={() => router.navigate('/area')}
@@ -30,7 +33,7 @@ export function StackHeader() {
         <Text variant="callout" weight="semibold" className="mr-1.5 shrink-0">
           {`\u00a0· ${radius}`}
         </Text>
-        <Icon name="chevron-down" size={16} color="secondary" />
+        {!isCompact && <Icon name="chevron-down" size={16} color="secondary" />}
       </Touchable>
       <RemainingCount />
       <View>

@@ -28,9 +28,12 @@ test('acceptance 9: after saving a radius of 5, the stack holds only properties 
   api,
   openApp,
 }) => {
-  test.slow();
-  const pins = await listPins(api, { cityCode: '2A004', radiusKm: 20 });
+  // A maximum price keeps the stack short enough to go through.
+  const area = { cityCode: '2A004', radiusKm: 20, maxPrice: 160_000 };
+  await updateArea(api, area);
+  const pins = await listPins(api, area);
   const nearPins = pins.filter((pin) => computeDistanceKm(AJACCIO, pin) <= 5);
+  expect(nearPins.length).toBeGreaterThan(0);
   expect(nearPins.length).toBeLessThan(pins.length);
   await openApp();
   await page.getByRole('button', { name: /Search area/ }).tap();

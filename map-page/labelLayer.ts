@@ -19,7 +19,7 @@ const CREDITS_HEIGHT_PX = 22;
 function getTextDistances({ rank, hasDot }: PlaceName): number[] {
   if (!hasDot) return [];
   // A city's centre is usually under a cluster, which its name must clear.
-  return rank === 'city' ? [6, 16, 28, 40] : [6];
+  return rank === 'city' ? [6, 16, 28, 40, 52] : [6];
 }
 
 /** Place names. They are laid out for the whole island, so that a drag does not move them. */

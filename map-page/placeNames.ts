@@ -14,7 +14,7 @@ export interface PlaceName {
 }
 
 const SEA_NAMES: [text: string, lat: number, lon: number, minZoom: number][] = [
-  ['Mer\nMéditerranée', 42.85, 8.55, 0],
+  ['Mer\nMéditerranée', 42.95, 8.55, 0],
   ['Mer\nTyrrhénienne', 41.85, 9.95, 0],
   ['Golfe\nd’Ajaccio', 41.835, 8.665, 9],
   ['Golfe de\nSagone', 42.085, 8.53, 9],

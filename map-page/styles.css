@@ -71,6 +71,13 @@ body,
   text-shadow: none;
 }
 
+/* The scale and the attribution no longer fit on one line. */
+@media (max-width: 319px) {
+  .leaflet-control-scale {
+    display: none;
+  }
+}
+
 /* Place names */
 
 .label-city {

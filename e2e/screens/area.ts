@@ -21,7 +21,7 @@ test('failed map and count', async ({ page, openApp }) => {
   await breakMapPage(page);
   await page.route('**/stack/count?*', (route) => route.abort());
   await openApp('/area');
-  await expect(page.getByText('Couldn’t count')).toBeVisible();
+  await expect(page.getByText('The count didn’t load')).toBeVisible();
   await captureScreen(page, 'area-map-failed');
 });
 

@@ -1,4 +1,3 @@
-
 import { encode } from '@googlemaps/polyline-codec';
 import { parse } from 'csv-parse/sync';
 import type { FeatureCollection, MultiLineString, MultiPolygon, Polygon } from 'geojson';

@@ -29,7 +29,7 @@ function CountText({ area }: { area: SearchArea }) {
   if (count.error) {
     return (
       <>
-        <Text {...textProps}>Couldn’t count the properties.</Text>
+        <Text {...textProps}>The count didn’t load.</Text>
         <TextButton label="Try again" onPress={count.retry} />
       </>
     );

@@ -8,9 +8,9 @@ import { Icon, Text, TextButton } from '@/ui';
 export function AreaPreview({ circle }: { circle: MapCircle }) {
   const [hasFailed, setHasFailed] = useState(false);
   return (
-    <View className="mx-4 min-h-[168px] grow overflow-hidden rounded-card bg-inset">
+    <View className="mx-4 min-h-[148px] grow overflow-hidden rounded-card bg-inset">
       {hasFailed ? (
-        <View className="grow items-center justify-center gap-1 p-4">
+        <View className="grow items-center justify-center gap-1 px-4 pt-3">
           <Icon name="map-outline" size={32} color="muted" />
           <Text weight="semibold">The map couldn’t load</Text>
           <Text variant="subhead" color="secondary" className="text-center">

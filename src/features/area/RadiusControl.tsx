@@ -26,7 +26,7 @@ export function RadiusControl({ radiusKm, onChange }: RadiusControlProps) {
           disabled={radiusKm <= min}
           onPress={() => onChange(radiusKm - 1)}
         />
-        <Text variant="headline" color="accent" tabular className="min-w-20 text-center">
+        <Text variant="headline" color="accent" tabular className="min-w-[88px] text-center">
           {formatDistance(radiusKm)}
         </Text>
         <IconButton

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatCount } from '@/lib/format';
-import { Card, Notice, Screen, Text, TextButton, useTabBarClearance } from '@/ui';
+import { Card, Notice, Screen, TabBarFade, Text, TextButton, useTabBarClearance } from '@/ui';
 
 import { MapMessage, type MapMessageProps } from './MapMessage';
 import { CalloutList } from './CalloutList';
@@ -51,6 +51,7 @@ export function PinList({ header, pins, message, onRetryMap }: PinListProps) {
           </View>
         }
       />
+      <TabBarFade />
     </Screen>
   );
 }

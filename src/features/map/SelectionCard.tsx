@@ -9,7 +9,7 @@ import { PropertyCallout } from './PropertyCallout';
 import { CalloutList } from './CalloutList';
 import { usePagedProperties } from './usePagedProperties';
 
-const GROUP_HEIGHT_RATIO = 0.42;
+const GROUP_HEIGHT_RATIO = 0.45;
 
 interface SelectionCardProps {
   propertyIds: string[];

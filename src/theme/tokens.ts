@@ -94,7 +94,7 @@ export const gradients = {
   lowScore: { colors: ['#6B7280', '#4B5563'] },
   placeholderSky: { colors: ['#4C1D95', '#7C3AED', '#F0A8C8'], locations: [0, 0.36, 0.62] },
   scoreBar: { colors: ['#8B5CF6', '#6D28D9'] },
-  cardPhoto: { colors: ['#00000000', '#0000005C', '#000000C7'], locations: [0.5, 0.72, 1] },
+  cardPhoto: { colors: ['#00000000', '#0000005C', '#000000C7'], locations: [0, 0.44, 1] },
   heroPhoto: {
     colors: ['#0000006B', '#0000000F', '#00000000', '#00000059'],
     locations: [0, 0.42, 0.65, 1],

@@ -6,13 +6,20 @@ import { formatSignedPercent } from '@/lib/format';
 import { Badge, type BadgeProps } from '@/ui';
 
 /** The badges that lie over a photo. */
-export function StatusBadges({ property }: { property: Property }) {
+export function StatusBadges({
+  property,
+  size,
+}: { property: Property } & Pick<BadgeProps, 'size'>) {
   const priceCut = findPriceCut(property.previousPrice, property.price);
   return (
-    <View className="shrink flex-row flex-wrap gap-2">
-      {property.underOffer && <Badge label="Under offer" icon="time-outline" tone="photo" />}
-      {priceCut && <PriceCutBadge priceCut={priceCut} tone="photo" />}
-      {property.isTenanted && <Badge label="Tenanted" icon="key-outline" tone="photo" />}
+    <View className="shrink flex-row flex-wrap gap-1.5">
+      {property.underOffer && (
+        <Badge label="Under offer" icon="time-outline" tone="photo" size={size} />
+      )}
+      {priceCut && <PriceCutBadge priceCut={priceCut} tone="photo" size={size} />}
+      {property.isTenanted && (
+        <Badge label="Tenanted" icon="key-outline" tone="photo" size={size} />
+      )}
     </View>
   );
 }

@@ -27,7 +27,7 @@ export function ListPlaceholder({ listName }: { listName: ListName }) {
 
   if (status === 'loading') return <ListSkeleton />;
   return (
-    <View className="px-4 pt-[18%]">
+    <View className="px-4 pt-[10%]">
       {status === 'failed' ? (
         <EmptyStateContent
           illustration={<IconIllustration icon="cloud-offline-outline" />}

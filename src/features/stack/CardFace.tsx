@@ -22,10 +22,12 @@ export const CardFace = memo(function CardFace({ property, metrics }: CardFacePr
   return (
     <Card className="flex-1 overflow-hidden">
       <View className="-mx-px -mt-px flex-1 justify-between">
-        <PropertyPhoto property={property} />
-        <Gradient name="cardPhoto" direction="vertical" />
+        <PropertyPhoto property={property} isThumbnail={isCompact} />
+        <View className="absolute inset-x-0 bottom-0 h-[180px] max-h-[80%]">
+          <Gradient name="cardPhoto" direction="vertical" />
+        </View>
         <View className="p-3">
-          <StatusBadges property={property} />
+          <StatusBadges property={property} size={isCompact ? 'small' : 'large'} />
         </View>
         <View className={`flex-row items-end gap-3 ${isCompact ? 'px-3 pb-2.5' : 'p-4'}`}>
           <View className="flex-1">

@@ -39,7 +39,7 @@ export function GestureHint({ deckProgress }: { deckProgress: SharedValue<number
       aria-hidden
       pointerEvents="none"
       style={[
-        { position: 'absolute', top: isCompact ? 44 : '38%', alignSelf: 'center' },
+        { position: 'absolute', top: isCompact ? 64 : '38%', alignSelf: 'center' },
         animatedStyle,
       ]}
     >

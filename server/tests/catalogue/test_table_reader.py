@@ -96,6 +96,7 @@ def test_row_with_another_field_count_is_malformed(read_rows, line):
         ("cityName,cost\nCorte,900\n", "lacks required columns: price"),
         ("cityName,price,Price\nCorte,1,2\n", "more than one price column"),
         ('cityName,price\n"Corte,900\nCalvi,800\n', "line 2: a field is wrongly quoted"),
+        ('"agency"!#"1"!#"Sunny, quiet"\n', "is not a CSV file"),
         (b"PK\x03\x04\x14\x00\x08\x08", "is not a CSV file"),
     ],
 )

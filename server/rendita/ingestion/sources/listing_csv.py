@@ -1,15 +1,21 @@
 """A platform's complete inventory as a CSV file with the API's field names."""
 
+import re
 from collections.abc import Mapping
 from dataclasses import dataclass
 from pathlib import Path
 
 from rendita.enums import PropertyType, RentalMode, SaleRestriction
-from rendita.ingestion.inventory import Inventory
+from rendita.ingestion.inventory import Inventory, SkipReason
 from rendita.ingestion.listing_records import RawListing
 from rendita.ingestion.normalization import build_inventory
+from rendita.ingestion.sources.categories import (
+    PropertyTypeTable,
+    get_floor_area,
+    resolve_property_type,
+)
 from rendita.ingestion.tables.reader import read_table
-from rendita.ingestion.tables.rows import Row, require_value
+from rendita.ingestion.tables.rows import Row, normalize_keyword, require_value
 
 REQUIRED_COLUMNS = ("externalId", "type", "price", "cityCode")
 OPTIONAL_COLUMNS = (
@@ -36,7 +42,16 @@ OPTIONAL_COLUMNS = (
     "description",
 )
 
-PROPERTY_TYPES = {member.value: member for member in PropertyType}
+PHOTO_SEPARATOR_PATTERN = re.compile(r"\s+|[,;|](?=\s*https?://)")
+PROPERTY_TYPES: PropertyTypeTable = {
+    **{normalize_keyword(member): member for member in PropertyType},
+    "appartement": PropertyType.APARTMENT,
+    "maison": PropertyType.HOUSE,
+    "immeuble": PropertyType.BUILDING,
+    "land": SkipReason.BARE_LAND,
+    "terrain": SkipReason.BARE_LAND,
+    "parking": SkipReason.PARKING,
+}
 SALE_RESTRICTIONS = {member.value: member for member in SaleRestriction}
 RENTAL_MODES = {
     "unfurnished": RentalMode.UNFURNISHED,
@@ -70,13 +85,16 @@ class ListingCsvSource:
 
 
 def _parse_listing(row: Row) -> RawListing:
+    type_code = normalize_keyword(require_value("type", row.get_text("type")))
+    title, description = row.get_text("title") or "", row.get_text("description") or ""
+    surface_m2 = row.parse_number("surfaceM2", (9, 9000))
     return RawListing(
         external_id=require_value("externalId", row.get_text("externalId")),
-        type=require_value("type", row.parse_keyword("type", PROPERTY_TYPES)),
+        type=resolve_property_type(PROPERTY_TYPES, type_code, f"{title}\n{description}"),
         price=require_value("price", row.parse_number("price", (1000, 1e9))),
         city_code=require_value("cityCode", row.get_text("cityCode")),
         url=row.get_text("url"),
-        surface_m2=row.parse_number("surfaceM2", (9, 9000)),
+        surface_m2=get_floor_area(PROPERTY_TYPES, type_code, surface_m2),
         rooms=row.parse_integer("rooms", (0, 100)),
         bedrooms=row.parse_integer("bedrooms", (0, 100)),
         lat=row.parse_number("lat", (-90, 90)),
@@ -93,7 +111,7 @@ def _parse_listing(row: Row) -> RawListing:
         rental_mode=row.parse_keyword("rentalMode", RENTAL_MODES),
         sale_restriction=row.parse_keyword("saleRestriction", SALE_RESTRICTIONS),
         is_gone=bool(row.parse_keyword("status", IS_GONE_BY_STATUS)),
-        photos=(row.get_text("photos") or "").split(),
-        title=row.get_text("title") or "",
-        description=row.get_text("description") or "",
+        photos=PHOTO_SEPARATOR_PATTERN.split(row.get_text("photos") or ""),
+        title=title,
+        description=description,
     )

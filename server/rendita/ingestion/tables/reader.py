@@ -13,6 +13,7 @@ from rendita.ingestion.tables.rows import Header, Row, normalize_keyword
 logger = logging.getLogger(__name__)
 
 HEADER_SEARCH_LINE_COUNT = 30
+DIALECT_SAMPLE_LENGTH = 4096
 PROGRESS_INTERVAL_ROWS = 100_000
 
 # At the default of 128 KB, one long description would make a whole file unusable.
@@ -33,22 +34,21 @@ def read_table(
         raise SourceError(f"{path.name} is empty")
     header_index = _find_header_index(first_lines, required_columns)
     try:
-        dialect = csv.Sniffer().sniff(first_lines[header_index], delimiters=",;\t|")
+        header_sample = first_lines[header_index][:DIALECT_SAMPLE_LENGTH]
+        # Strict mode reports an unclosed quote, which would otherwise absorb the following rows.
+        reader = csv.reader(
+            chain(first_lines[header_index:], lines),
+            delimiter=csv.Sniffer().sniff(header_sample, delimiters=",;\t|").delimiter,
+            skipinitialspace=True,
+            strict=True,
+        )
+        header = _parse_header(path, next(reader), required_columns, optional_columns)
     except csv.Error as error:
         raise SourceError(
             f"{path.name} is not a CSV file with the columns {', '.join(required_columns)}"
         ) from error
-    # Strict mode reports an unclosed quote, which would otherwise absorb the following rows.
-    reader = csv.reader(
-        chain(first_lines[header_index:], lines),
-        delimiter=dialect.delimiter,
-        skipinitialspace=True,
-        strict=True,
-    )
-    line_number = header_index + 1
+    line_number = header_index + reader.line_num + 1
     try:
-        header = _parse_header(path, next(reader), required_columns, optional_columns)
-        line_number = header_index + reader.line_num + 1
         for row_count, fields in enumerate(reader, start=1):
             if any(map(str.strip, fields)):
                 yield Row(line_number, header, fields)

@@ -4,10 +4,10 @@ from sqlalchemy import Engine, Result, create_engine, make_url
 
 CONNECTION_OPTIONS: dict[str, Any] = {
     "connect_timeout": 3,
-    # Keepalives notice within a minute that the database's host has vanished.
+    # These notice that the database's host has vanished, on a busy and on an idle connection.
+    "tcp_user_timeout": 20_000,
     "keepalives_idle": 30,
     "keepalives_interval": 10,
-    "keepalives_count": 3,
     # The generic plan of a prepared statement can neither fold constants nor use their values.
     "prepare_threshold": None,
 }

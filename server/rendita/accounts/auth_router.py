@@ -1,6 +1,7 @@
 from http import HTTPStatus
+from typing import Annotated
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 from sqlalchemy.orm import Session
 
 from rendita.accounts.dependencies import (
@@ -11,6 +12,7 @@ from rendita.accounts.dependencies import (
     Services,
 )
 from rendita.accounts.errors import EmailNotVerifiedError
+from rendita.accounts.identity import ProviderIdentity
 from rendita.accounts.rate_limits import Action
 from rendita.accounts.schemas import (
     AuthSession,
@@ -59,13 +61,21 @@ def sign_in_with_password(
     return _open_session(session, services, user)
 
 
+def verify_id_token(services: Services, credentials: ProviderSignIn) -> ProviderIdentity:
+    """Runs before the transaction opens, so a slow provider holds no database connection."""
+    return services.id_token_verifier.verify_token(credentials.id_token)
+
+
 @router.post("/third-party")
 def sign_in_with_provider(
-    session: DatabaseSession, services: Services, limiter: Limiter, credentials: ProviderSignIn
+    identity: Annotated[ProviderIdentity, Depends(verify_id_token)],
+    session: DatabaseSession,
+    services: Services,
+    limiter: Limiter,
+    credentials: ProviderSignIn,
 ) -> AuthSession:
     """Exchange the provider's ID token for a session, creating the account if it is new."""
     limiter.count_attempt(Action.SIGN_IN)
-    identity = services.id_token_verifier.verify_token(credentials.id_token)
     user = authenticate_provider_identity(
         session, identity, is_disclaimer_accepted=bool(credentials.disclaimer_accepted)
     )

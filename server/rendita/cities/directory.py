@@ -7,6 +7,23 @@ from importlib.resources import files
 
 DEPARTMENT_NAMES = {"2A": "Corse-du-Sud", "2B": "Haute-Corse"}
 ABBREVIATIONS = {"st": "saint", "ste": "sainte"}
+# Localities that are better known than the municipality that holds their centre.
+CITY_NAME_BY_LOCALITY = {
+    "erbalunga": "Brando",
+    "folelli": "Penta-di-Casinca",
+    "ile rousse": "L'Île-Rousse",
+    "macinaggio": "Rogliano",
+    "mezzavia": "Ajaccio",
+    "miomo": "Santa-Maria-di-Lota",
+    "moriani plage": "San-Nicolao",
+    "pietranera": "San-Martino-di-Lota",
+    "ponte leccia": "Morosaglia",
+    "porticcio": "Grosseto-Prugna",
+    "sagone": "Vico",
+    "sainte lucie de porto vecchio": "Zonza",
+    "solenzara": "Sari-Solenzara",
+    "tiuccia": "Casaglione",
+}
 
 
 @dataclass(frozen=True)

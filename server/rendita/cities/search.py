@@ -1,10 +1,10 @@
 from functools import cache
 
-from rendita.cities.directory import City, load_cities, normalize_name
+from rendita.cities.directory import CITY_NAME_BY_LOCALITY, City, load_cities, normalize_name
 
 
 def search_cities(query: str) -> list[City]:
-    """Return the municipalities that match a name, postcode or INSEE code, best match first."""
+    """Return the municipalities that match a name, locality, postcode or code, best first."""
     if not query.strip():
         return list(load_cities().values())
     words = normalize_name(query).split()
@@ -33,5 +33,9 @@ def _rank_match(city: City, query_words: list[str]) -> int | None:
         name.startswith(query),
         all(any(term.startswith(word) for term in terms) for word in query_words),
         query in name,
+        any(
+            city_name == city.name and locality.replace(" ", "").startswith(query)
+            for locality, city_name in CITY_NAME_BY_LOCALITY.items()
+        ),
     )
     return matches_best_first.index(True) if any(matches_best_first) else None

@@ -1,9 +1,11 @@
+from contextlib import suppress
 from typing import Annotated
 
 import typer
+from sqlalchemy.exc import OperationalError
 
-from rendita.cli.support import load_settings, open_engine
-from rendita.migrations import upgrade_schema
+from rendita.cli.support import OUTDATED_SCHEMA_MESSAGE, exit_with_error, load_settings, open_engine
+from rendita.migrations import has_pending_migrations, upgrade_schema
 from rendita.settings import ProductionSettings
 from rendita.web.serving import run_server
 
@@ -26,6 +28,10 @@ def serve_api(
 ) -> None:
     """Serve the API."""
     settings = load_settings(ProductionSettings)
+    # An unreachable database does not stop the start: the API answers 503 until it is back.
+    with open_engine() as engine, suppress(OperationalError), engine.connect() as connection:
+        if has_pending_migrations(connection):
+            exit_with_error(OUTDATED_SCHEMA_MESSAGE)
     run_server(
         "rendita.app:create_production_app",
         host=host,

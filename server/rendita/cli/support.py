@@ -13,6 +13,8 @@ from sqlalchemy.exc import OperationalError, ProgrammingError
 from rendita.database import create_database_engine
 from rendita.settings import DatabaseSettings, EnvironmentSettings
 
+OUTDATED_SCHEMA_MESSAGE = "the database schema is missing or outdated. Run the `migrate` command."
+
 SettingsT = TypeVar("SettingsT", bound=EnvironmentSettings)
 
 
@@ -38,7 +40,7 @@ def report_database_errors() -> Iterator[None]:
     except ProgrammingError as error:
         if not isinstance(error.orig, UndefinedTable):
             raise
-        exit_with_error("the database schema is missing or outdated. Run the `migrate` command.")
+        exit_with_error(OUTDATED_SCHEMA_MESSAGE)
 
 
 @contextmanager

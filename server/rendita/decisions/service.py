@@ -1,8 +1,9 @@
+import time
 from collections.abc import Sequence
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -76,12 +77,14 @@ def _reserve_revisions(session: Session, user_id: UUID, count: int) -> int:
     """Return the first of `count` new revision numbers.
 
     The update locks the user's row until the commit, so revisions become visible in order and a
-    cursor never passes one that is still uncommitted.
+    cursor never passes one that is still uncommitted. Revisions keep up with the clock, so that
+    they exceed the cursors on devices after the database is restored from a backup too.
     """
+    current_revision = func.greatest(User.decision_revision, time.time_ns() // 1000)
     last_revision = session.connection().execute(
         update(User)
         .where(User.id == user_id)
-        .values(decision_revision=User.decision_revision + count)
+        .values(decision_revision=current_revision + count)
         .returning(User.decision_revision)
     )
     return last_revision.scalar_one() - count + 1

@@ -3,29 +3,11 @@
 import re
 from functools import lru_cache
 
-from rendita.cities.directory import City, load_cities, normalize_name
+from rendita.cities.directory import CITY_NAME_BY_LOCALITY, City, load_cities, normalize_name
 from rendita.ingestion.inventory import SkippedRowError, SkipReason
 
 _MAINLAND_CITY_CODE = re.compile(r"(?!20)\d{4,5}")
 _CORSICAN_POSTCODE_PREFIX = "20"
-
-# Agencies name these localities instead of the municipality that holds their centre.
-_CITY_NAME_BY_LOCALITY = {
-    "erbalunga": "Brando",
-    "folelli": "Penta-di-Casinca",
-    "ile rousse": "L'Île-Rousse",
-    "macinaggio": "Rogliano",
-    "mezzavia": "Ajaccio",
-    "miomo": "Santa-Maria-di-Lota",
-    "moriani plage": "San-Nicolao",
-    "pietranera": "San-Martino-di-Lota",
-    "ponte leccia": "Morosaglia",
-    "porticcio": "Grosseto-Prugna",
-    "sagone": "Vico",
-    "sainte lucie de porto vecchio": "Zonza",
-    "solenzara": "Sari-Solenzara",
-    "tiuccia": "Casaglione",
-}
 
 
 def resolve_city(code: str | None, postcode: str | None, name: str | None) -> City:
@@ -58,7 +40,7 @@ def _find_city(postcode: str, name: str) -> City | None:
     candidates = {normalize_name(city.name): city for city in postcode_cities or cities}
     candidates |= {
         locality: city
-        for locality, city_name in _CITY_NAME_BY_LOCALITY.items()
+        for locality, city_name in CITY_NAME_BY_LOCALITY.items()
         for city in cities
         if city.name == city_name
     }

@@ -2,6 +2,8 @@
 
 from alembic import command
 from alembic.config import Config
+from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
 from sqlalchemy import Connection, Engine
 
 
@@ -14,3 +16,10 @@ def create_alembic_config(connection: Connection) -> Config:
 def upgrade_schema(engine: Engine) -> None:
     with engine.begin() as connection:
         command.upgrade(create_alembic_config(connection), "head")
+
+
+def has_pending_migrations(connection: Connection) -> bool:
+    """False for a newer release's schema too, since old processes run on it during an upgrade."""
+    scripts = ScriptDirectory.from_config(create_alembic_config(connection))
+    outdated_revisions = {script.down_revision for script in scripts.walk_revisions()}
+    return MigrationContext.configure(connection).get_current_revision() in outdated_revisions

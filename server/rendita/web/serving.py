@@ -3,7 +3,7 @@ import logging
 from collections.abc import Sequence
 
 import uvicorn
-from fastapi import FastAPI
+from starlette.types import ASGIApp
 from uvicorn.config import LOGGING_CONFIG
 
 MAX_SOCKET_MESSAGE_BYTES = 4096
@@ -25,7 +25,7 @@ class QueryStringFilter(logging.Filter):
 
 
 def run_server(
-    app: FastAPI | str,
+    app: ASGIApp | str,
     *,
     host: str,
     port: int,

@@ -23,6 +23,7 @@ def test_all_municipalities_are_listed_without_a_query(client):
         ("20137", "Porto-Vecchio"),
         ("Bastia 20200", "Bastia"),
         ("2a004", "Ajaccio"),
+        ("Porticcio", "Grosseto-Prugna"),
         (" aja", "Ajaccio"),
         ("bastelica", "Bastelica"),
     ],

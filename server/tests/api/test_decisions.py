@@ -100,6 +100,17 @@ def test_cursor_stays_when_nothing_changed(client, add_property):
     assert fetch_changes(client, cursor)["nextCursor"] == cursor
 
 
+def test_cursor_from_before_a_restored_backup_misses_no_change(client, connection, add_property):
+    with connection.begin_nested() as backup:
+        post_decisions(client, build_decision(add_property()), build_decision(add_property()))
+        cursor = fetch_changes(client)["nextCursor"]
+        backup.rollback()
+
+    post_decisions(client, build_decision(add_property(), "pass"))
+
+    assert list_values(client, cursor) == ["pass"]
+
+
 def test_changes_are_paged_in_the_order_sent(client, add_property, monkeypatch):
     monkeypatch.setattr(service, "PAGE_SIZE", 2)
     property_ids = [add_property() for _ in range(4)]

@@ -1,11 +1,11 @@
 import pytest
+from sqlalchemy import text
 from typer.testing import CliRunner
 
 from rendita.cli import app as command_line
 from rendita.settings import ProductionSettings
 
 ENVIRONMENT = {
-    "DATABASE_URL": "postgresql://localhost/rendita",
     "SESSION_SECRET": "3f9c1a7be04d58269fd3b1c7a5e80462",
     "PUBLIC_URL": "https://example.com/rendita/",
     "SMTP_URL": "smtps://rendita:hunter2@mail.example.com",
@@ -14,7 +14,8 @@ ENVIRONMENT = {
 
 
 @pytest.fixture(autouse=True)
-def set_environment(monkeypatch):
+def set_environment(monkeypatch, database_url):
+    monkeypatch.setenv("DATABASE_URL", database_url)
     for name, value in ENVIRONMENT.items():
         monkeypatch.setenv(name, value)
     monkeypatch.setattr("rendita.cli.server.run_server", lambda *_arguments, **_options: None)
@@ -58,9 +59,36 @@ def test_links_keep_the_path_of_the_public_url():
     assert ProductionSettings().build_public_url("/health") == "https://example.com/rendita/health"
 
 
-def test_command_explains_an_unusable_database(monkeypatch, database_url):
+@pytest.mark.parametrize(
+    ("statement", "exit_code"),
+    [
+        ("DROP TABLE alembic_version", 1),
+        ("UPDATE alembic_version SET version_num = '0001'", 1),
+        ("UPDATE alembic_version SET version_num = 'next release'", 0),
+    ],
+)
+def test_serve_refuses_an_outdated_schema(
+    monkeypatch, scratch_database_url, scratch_engine, statement, exit_code
+):
+    monkeypatch.setenv("DATABASE_URL", scratch_database_url)
+    with scratch_engine.begin() as connection:
+        connection.execute(text(statement))
+
+    result = CliRunner().invoke(command_line, ["serve"])
+
+    assert (result.exit_code, "Run the `migrate`" in result.output) == (exit_code, exit_code == 1)
+
+
+@pytest.fixture
+def missing_database(monkeypatch, database_url):
     monkeypatch.setenv("DATABASE_URL", database_url.replace("rendita_temporary", "missing"))
 
+
+def test_serve_starts_while_the_database_is_unavailable(missing_database):
+    assert CliRunner().invoke(command_line, ["serve"]).exit_code == 0
+
+
+def test_migrate_explains_an_unavailable_database(missing_database):
     result = CliRunner().invoke(command_line, ["migrate"])
 
     assert result.exit_code == 1

@@ -1,7 +1,7 @@
 from sqlalchemy import func, select
 
 from rendita.models.accounts import RateLimitCounter
-from tests.api.support import PASSWORD
+from tests.api.support import EMAIL, PASSWORD
 
 
 def test_log_holds_no_token_password_code_or_address(account, first_server):
@@ -20,7 +20,7 @@ def test_forwarded_address_is_ignored_without_a_trusted_proxy(first_server, shar
     def count_counters_after_request(forwarded_address):
         with first_server.create_client() as client, shared_engine.connect() as connection:
             headers = {"X-Forwarded-For": forwarded_address}
-            client.post("/auth/third-party", json={"idToken": ""}, headers=headers)
+            client.post("/auth/verification-emails", json={"email": EMAIL}, headers=headers)
             return connection.scalar(select(func.count()).select_from(RateLimitCounter))
 
     assert count_counters_after_request("192.0.2.1") == count_counters_after_request("192.0.2.2")

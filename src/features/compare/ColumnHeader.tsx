@@ -6,6 +6,7 @@ import {
   openDetail,
   PROPERTY_TYPE_LABELS,
   PropertyPhoto,
+  SALE_RESTRICTION_LABELS,
 } from '@/features/listing';
 import { DISABLED_OPACITY } from '@/theme';
 import { Icon, Text, Touchable } from '@/ui';
@@ -17,11 +18,9 @@ export const OWN_FIGURES_ICON = 'pencil';
 /** Identifies a column and opens its property. */
 export function ColumnHeader({ property, scenario }: ComparedProperty) {
   const isGone = property.status === 'gone';
-  const accessibleName = [
-    describeProperty(property),
-    scenario && 'Your figures',
-    isGone && GONE_LABEL,
-  ]
+  const restriction = property.saleRestriction && SALE_RESTRICTION_LABELS[property.saleRestriction];
+  const warning = isGone ? GONE_LABEL : restriction;
+  const accessibleName = [describeProperty(property), scenario && 'Your figures', warning]
     .filter(Boolean)
     .join(', ');
   return (
@@ -46,11 +45,11 @@ export function ColumnHeader({ property, scenario }: ComparedProperty) {
       </Text>
       <Text
         variant="caption"
-        color={isGone ? 'warning' : 'muted'}
-        numberOfLines={isGone ? 2 : 1}
+        color={warning ? 'warning' : 'muted'}
+        numberOfLines={2}
         className="text-center"
       >
-        {isGone ? GONE_LABEL : PROPERTY_TYPE_LABELS[property.type]}
+        {warning ?? PROPERTY_TYPE_LABELS[property.type]}
       </Text>
     </Touchable>
   );

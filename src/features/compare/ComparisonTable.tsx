@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LETTING_RULES_YEAR } from '@/finance';
 import { NOT_AVAILABLE } from '@/lib/format';
 import { selectProfile, useAppSelector } from '@/store';
 import { Badge, Icon, Text } from '@/ui';
@@ -13,7 +15,8 @@ import { useLabelWidth } from './useLabelWidth';
 const BEST_LEGEND = <Badge label="Best in row" tone="accent" size="small" />;
 
 export function ComparisonTable({ items }: { items: ComparedProperty[] }) {
-  const rows = buildComparison(items, useAppSelector(selectProfile));
+  const [today] = useState(() => new Date());
+  const rows = buildComparison(items, useAppSelector(selectProfile), today);
   const labelWidth = useLabelWidth(items.length);
   const insets = useSafeAreaInsets();
   const hasScenario = items.some(({ scenario }) => scenario !== null);
@@ -53,11 +56,12 @@ export function ComparisonTable({ items }: { items: ComparedProperty[] }) {
           )}
           {hasUnknownFigure && (
             <Text variant="caption" color="muted">
-              {NOT_AVAILABLE}: not known. Open the property to see why, or to enter a rent.
+              {NOT_AVAILABLE}: not known. Open the property to see why.
             </Text>
           )}
           <Text variant="caption" color="muted">
-            Estimates for your financing, not advice.
+            Estimates for your financing, not advice. Rent and cash flow are monthly. Bans on new
+            lettings are as known in {LETTING_RULES_YEAR}.
           </Text>
         </View>
       </ScrollView>

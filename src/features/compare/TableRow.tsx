@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { describeProperty, RatingLabel } from '@/features/listing';
 import { Text } from '@/ui';
 
+import { MAXIMUM_COMPARED_COUNT } from './comparedIds';
 import type { ComparisonCell, ComparisonRow } from './comparison';
 
 interface TableRowProps {
@@ -47,7 +48,7 @@ function Cell({ row, cell }: { row: ComparisonRow; cell: ComparisonCell }) {
         <RatingLabel kind="energy" rating={property.energyClass} />
       ) : (
         <Text
-          variant="subhead"
+          variant={row.cells.length < MAXIMUM_COMPARED_COUNT ? 'subhead' : 'footnote'}
           weight={isBest ? 'bold' : 'regular'}
           color={isBest ? 'accent' : regularColor}
           numberOfLines={1}

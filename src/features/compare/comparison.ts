@@ -3,6 +3,7 @@ import {
   computeMetrics,
   computePricePerM2,
   type FinancingProfile,
+  findLettingBan,
   toFinanceInputs,
 } from '@/finance';
 import {
@@ -48,7 +49,23 @@ interface RowDefinition extends Omit<ComparisonRow, 'cells'> {
   pickBest: (...values: number[]) => number;
 }
 
-function computeFigures({ property, scenario }: ComparedProperty, profile: FinancingProfile) {
+/** -Infinity for a ban in force and Infinity for none, so that a later year is always better. */
+function findBanYear({ energyClass }: Property, today: Date): number | null {
+  if (energyClass === 'unknown') return null;
+  const ban = findLettingBan(energyClass, Infinity, today);
+  return ban?.isInForce ? -Infinity : (ban?.startYear ?? Infinity);
+}
+
+function formatBanYear(year: number): string {
+  if (Number.isFinite(year)) return String(year);
+  return year < 0 ? 'In force' : 'None';
+}
+
+function computeFigures(
+  { property, scenario }: ComparedProperty,
+  profile: FinancingProfile,
+  today: Date,
+) {
   const inputs = toFinanceInputs(property, scenario);
   const energyRank = ENERGY_CLASSES.indexOf(property.energyClass);
   return {
@@ -58,6 +75,7 @@ function computeFigures({ property, scenario }: ComparedProperty, profile: Finan
     surfaceM2: inputs.surfaceM2,
     pricePerM2: computePricePerM2(inputs.price, inputs.surfaceM2),
     energyRank: energyRank < 0 ? null : energyRank,
+    banYear: findBanYear(property, today),
   };
 }
 
@@ -72,15 +90,16 @@ function defineRows(holdYears: number): RowDefinition[] {
   return [
     { figure: 'price', label: 'Price', format: formatPrice, pickBest: min },
     { figure: 'score', label: 'Score', format: formatNumber, pickBest: max },
-    { figure: 'cashFlowMonthly', label: 'Cash flow /mo', format: formatSignedEuros, pickBest: max },
+    { figure: 'cashFlowMonthly', label: 'Cash flow', format: formatSignedEuros, pickBest: max },
     { figure: 'grossYieldPct', label: 'RRP', format: formatPercent, pickBest: max },
     { figure: 'netYieldPct', label: 'Net yield', format: formatPercent, pickBest: max },
     { figure: 'irrPct', label: irrLabel, format: formatPercent, pickBest: max },
-    { figure: 'monthlyRent', label: 'Rent /mo', format: formatEuros, pickBest: max },
+    { figure: 'monthlyRent', label: 'Rent', format: formatEuros, pickBest: max },
     { figure: 'pricePerM2', label: 'Price /m²', format: formatEuros, pickBest: min },
     { figure: 'marketGapPct', label: 'Market gap', format: formatSignedPercent, pickBest: min },
     { figure: 'surfaceM2', label: 'Surface', format: formatSurface, pickBest: max },
     { figure: 'energyRank', label: 'Energy', format: formatEnergyRank, pickBest: max },
+    { figure: 'banYear', label: 'Letting ban', format: formatBanYear, pickBest: max },
   ];
 }
 
@@ -94,21 +113,25 @@ function findBestText(values: (number | null)[], row: RowDefinition): string | n
   return knownValues.some((value) => row.format(value) !== bestText) ? bestText : null;
 }
 
+/** A restricted sale is never best: its price does not buy what the other prices do. */
 export function buildComparison(
   items: ComparedProperty[],
   profile: FinancingProfile,
+  today: Date,
 ): ComparisonRow[] {
-  const columns = items.map((item) => ({ ...item, figures: computeFigures(item, profile) }));
+  const columns = items.map((item) => ({ ...item, figures: computeFigures(item, profile, today) }));
+  const rankedColumns = columns.filter(({ property }) => !property.saleRestriction);
   return defineRows(profile.holdYears).map((row) => {
     const { figure, label } = row;
     const bestText = findBestText(
-      columns.map(({ figures }) => figures[figure]),
+      rankedColumns.map(({ figures }) => figures[figure]),
       row,
     );
     const cells = columns.map(({ property, figures }) => {
       const value = figures[figure];
       const text = value === null ? NOT_AVAILABLE : row.format(value);
-      return { property, text, isKnown: value !== null, isBest: text === bestText };
+      const isBest = text === bestText && !property.saleRestriction;
+      return { property, text, isKnown: value !== null, isBest };
     });
     return { figure, label, cells };
   });

@@ -36,13 +36,16 @@ export function TargetPicker({ preference }: { preference: OfferPreference }) {
           {valueText}
         </Text>
       </View>
+      {/* Offsets from the minimum, because the native slider reads a value of 0 as unset. */}
       <Slider
         key={metric}
         label={`Target ${name}`}
-        value={preference[metric]}
+        value={preference[metric] - range.minimum}
         valueText={valueText}
-        {...range}
-        onChange={(value) => updatePreference({ [metric]: value })}
+        minimum={0}
+        maximum={range.maximum - range.minimum}
+        step={range.step}
+        onChange={(offset) => updatePreference({ [metric]: range.minimum + offset })}
       />
     </View>
   );

@@ -19,7 +19,7 @@ export const TARGET_METRICS = {
     label: 'Cash flow',
     name: 'cash flow',
     format: formatMonthlyCashFlow,
-    range: { minimum: -1000, maximum: 500, step: 25 },
+    range: { minimum: -1500, maximum: 500, step: 25 },
   },
   grossYieldPct: {
     label: 'RRP gross yield',
@@ -64,7 +64,7 @@ export function adviseOffer(
   }
   if (meetsOfferTarget(askingInputs, profile, target)) {
     const value = formatEuros(askingPrice);
-    const caption = `It holds up to ${formatEuros(Math.max(askingPrice, maximumPrice))}`;
+    const caption = `So would any price up to ${formatEuros(Math.max(askingPrice, maximumPrice))}`;
     return {
       price: askingPrice,
       card: { value, caption: `The asking price already meets ${targetText}` },

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
-import type { ComparableSales, Property } from '@/api';
+import type { ComparableSale, Property } from '@/api';
 import { formatCount, formatEuros, formatPricePerM2, formatSurface } from '@/lib/format';
 
 import { Figure, FigureRow, Footnote } from '../FigureRow';
 import { describeSaleContext } from './salesSummary';
 
 interface SalesListProps {
-  sales: ComparableSales['items'];
+  sales: ComparableSale[];
   property: Property;
 }
 

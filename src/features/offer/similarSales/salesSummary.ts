@@ -1,6 +1,6 @@
 import { format, parseISO } from 'date-fns';
 
-import type { ComparableSales, Property } from '@/api';
+import type { ComparableSale, ComparableSales, Property } from '@/api';
 import { computeChangePct, computePricePerM2, MINIMUM_SALE_COUNT } from '@/finance';
 import { formatCount, formatDistance, formatPercent, formatPricePerM2 } from '@/lib/format';
 
@@ -12,15 +12,16 @@ const DISTANCE_RESOLUTION_KM = 0.1;
 /** The types that the notarised sales data distinguishes. */
 const TYPES_WITH_SALES: Property['type'][] = ['apartment', 'house', 'commercial'];
 
-type Sale = ComparableSales['items'][number];
-
 interface SalesSummary {
   row: { subtitle: string; value?: string };
   sheet: HighlightContent;
 }
 
 /** "June 2026 · 200 m away". A sale without a distance is in the municipality of `property`. */
-export function describeSaleContext({ month, distanceKm }: Sale, property: Property): string {
+export function describeSaleContext(
+  { month, distanceKm }: ComparableSale,
+  property: Property,
+): string {
   const monthText = format(parseISO(month), 'MMMM yyyy');
   if (distanceKm === null) return `${monthText} · ${property.cityName}`;
   return distanceKm < DISTANCE_RESOLUTION_KM
@@ -28,7 +29,7 @@ export function describeSaleContext({ month, distanceKm }: Sale, property: Prope
     : `${monthText} · ${formatDistance(distanceKm)} away`;
 }
 
-function describeSample(sales: Sale[], property: Property): string {
+function describeSample(sales: ComparableSale[], property: Property): string {
   const count = formatCount(sales.length, 'sale');
   const distancesKm = sales.flatMap(({ distanceKm }) => distanceKm ?? []);
   if (distancesKm.length === 0) return `${count} in ${property.cityName}`;

@@ -18,7 +18,7 @@ export function StressTestResults({ stressTest }: { stressTest: StressTest }) {
       <Highlight
         label="Lower rent, higher rate and more vacancy at once"
         value={formatMonthlyCashFlow(combined.cashFlowMonthly)}
-        caption={`Against ${formatSignedEuros(base.cashFlowMonthly)} with your figures. IRR ${formatPercent(combined.irrPct)}.`}
+        caption={`Against ${formatSignedEuros(base.cashFlowMonthly)} with your figures · IRR\u00a0${formatPercent(combined.irrPct)}`}
       />
       <View aria-hidden className="mt-4 flex-row justify-end gap-2">
         <Text variant="caption" color="muted">

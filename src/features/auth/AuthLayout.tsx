@@ -49,10 +49,7 @@ export function AuthLayout({ header, title, children }: AuthLayoutProps) {
         style={styles.background}
         contentContainerStyle={styles.content}
       >
-        <View
-          className="-mb-4 grow overflow-hidden px-6 pb-12"
-          style={{ paddingTop: Math.max(insets.top, 8) }}
-        >
+        <View className="-mb-4 grow px-6 pb-12" style={{ paddingTop: Math.max(insets.top, 8) }}>
           <Illustration />
           {header}
           <Text role="heading" variant={width < DISPLAY_TITLE_MIN_WIDTH ? 'title' : 'display'}>
@@ -71,9 +68,11 @@ export function AuthLayout({ header, title, children }: AuthLayoutProps) {
 function Illustration() {
   return (
     <View pointerEvents="none" aria-hidden style={StyleSheet.absoluteFill}>
-      <View style={styles.overlayFrame}>
-        <Image source={welcomeImage} accessibilityLabel="" style={styles.image} />
-        <Gradient name="welcomePhoto" direction="vertical" />
+      <View style={styles.clip}>
+        <View style={styles.overlayFrame}>
+          <Image source={welcomeImage} accessibilityLabel="" style={styles.image} />
+          <Gradient name="welcomePhoto" direction="vertical" />
+        </View>
       </View>
       <LinearGradient colors={FADE_COLORS} style={styles.fade} />
     </View>
@@ -83,6 +82,8 @@ function Illustration() {
 const styles = StyleSheet.create({
   background: { flex: 1, backgroundColor: welcomeBackground },
   content: { flexGrow: 1 },
+  // Ends under the fade, since two edges on the same fractional pixel leave a visible line.
+  clip: { flex: 1, marginBottom: 2, overflow: 'hidden' },
   overlayFrame: { width: '100%', aspectRatio: 390 / 844 },
   image: { width: '100%', aspectRatio: 1170 / 2000 },
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 88 },

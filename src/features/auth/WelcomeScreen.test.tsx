@@ -93,6 +93,7 @@ describe('errors', () => {
       .mockRejectedValue(new ApiError('refused', { code: 'unauthenticated' }));
     await pressControl('Export my data');
     expect(screen.getByText(/Sign in again to carry on/)).toBeOnTheScreen();
+    expect(screen.getAllByText(/Your session has expired/)).toHaveLength(1);
   });
 });
 

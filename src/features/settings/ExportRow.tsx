@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { getErrorMessage } from '@/api';
+import { getErrorMessage, hasErrorCode } from '@/api';
 import { useAsyncAction } from '@/lib/useAsyncAction';
 import { useServices } from '@/services';
 import { useAppDispatch } from '@/store';
@@ -23,6 +23,8 @@ export function ExportRow() {
         text: JSON.stringify(accountData, null, 2),
       });
     } catch (error) {
+      // Welcome explains the end of a session.
+      if (hasErrorCode(error, 'unauthenticated', 'account_deleted')) return;
       showToast({ message: getErrorMessage(error) });
     }
   });

@@ -1,12 +1,16 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatCount, formatEuros, formatRate } from '@/lib/format';
 import { selectProfile, useAppSelector } from '@/store';
 import { fixedColors } from '@/theme';
 import { Gradient, Text, Touchable } from '@/ui';
 
+/** Below this width, three figures at the headline size do not fit on one line. */
+const LARGE_FIGURES_MIN_WIDTH = 360;
+
 export function FinancingCard() {
+  const { width } = useWindowDimensions();
   const profile = useAppSelector(selectProfile);
   const figures = [
     { label: 'Down payment', value: formatEuros(profile.downPayment) },
@@ -39,7 +43,11 @@ export function FinancingCard() {
       <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-2">
         {figures.map(({ label, value }) => (
           <View key={label}>
-            <Text variant="headline" color="on-photo" tabular>
+            <Text
+              variant={width < LARGE_FIGURES_MIN_WIDTH ? 'heading' : 'headline'}
+              color="on-photo"
+              tabular
+            >
               {value}
             </Text>
             <Text variant="caption" color="on-photo">

@@ -3,12 +3,10 @@ import type { components, paths } from './generated/schema';
 
 type Schemas = components['schemas'];
 
-export type ConstructionPeriod = Schemas['ConstructionPeriod'];
 export type DecisionValue = Schemas['DecisionValue'];
 export type EnergyClass = Schemas['EnergyClass'];
 export type EstimatedField = Schemas['EstimatedField'];
 export type PropertyType = Schemas['PropertyType'];
-export type RentalMode = Schemas['RentalMode'];
 export type SaleRestriction = Schemas['SaleRestriction'];
 export type Theme = Schemas['Theme'];
 
@@ -29,7 +27,6 @@ export type AccountExport = Schemas['AccountExport'];
 export type City = Schemas['City'];
 export type Property = Schemas['Property'];
 export type Market = Schemas['PropertyMarket'];
-export type PricePoint = Schemas['PricePoint'];
 export type SourceRef = Schemas['SourceRef'];
 export type ComparableSale = Schemas['ComparableSale'];
 export type ComparableSales = Omit<Schemas['ComparableSalePage'], 'nextCursor'>;

@@ -42,11 +42,10 @@ export {
   selectStackCards,
   selectStackErrorMessage,
   selectStackStatus,
-  type StackStatus,
 } from './selectors/stack';
 
 export { type ListSort, type OfferPreference, preferencesChanged } from './slices/preferences';
-export { decide, undoDecision, type UndoneDecision } from './thunks/decisions';
+export { decide, undoDecision } from './thunks/decisions';
 export {
   completeOnboarding,
   resetScenario,

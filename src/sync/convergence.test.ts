@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { ApiError } from '@/api';
 import { decide, selectDecisionValue, selectPendingCount, undoDecision } from '@/store';
 
-import { buildRankedProperties } from '../../dev/in-memory';
 import { advanceTime, installFakeTimers, signInDevice, waitForRetries } from './testing/device';
 import { createServer } from './testing/server';
+import { buildRankedProperties } from '../../dev/in-memory';
 
 installFakeTimers();
 

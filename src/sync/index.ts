@@ -7,5 +7,5 @@ export { type Query, useApiQuery } from './hooks/useApiQuery';
 export { useComparableSales, useProperty } from './hooks/useCachedQuery';
 export { loadProperties } from './loadProperties';
 export { refresh } from './refresh';
-export { type AppRuntime, createAppRuntime } from './runtime';
+export { createAppRuntime } from './runtime';
 export { createAccount, deleteAccount, signIn, signInWithIdToken, signOut } from './session';

@@ -18,7 +18,6 @@ import {
   selectScenario,
 } from '@/store';
 
-import { buildProperty, buildRankedProperties, TEST_LOGIN } from '../../dev/in-memory';
 import { signIn } from './session';
 import {
   advanceTime,
@@ -29,6 +28,7 @@ import {
   waitForRetries,
 } from './testing/device';
 import { createServer } from './testing/server';
+import { buildProperty, buildRankedProperties, TEST_LOGIN } from '../../dev/in-memory';
 
 installFakeTimers();
 

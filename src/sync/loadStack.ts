@@ -13,6 +13,9 @@ import { callApi } from './callApi';
 /** The cards kept ahead of the user, for a stretch without a network. */
 const MINIMUM_CARD_COUNT = 60;
 
+/** A few unsent swipes are filtered out of a page here; a backlog would fill whole pages. */
+const MAXIMUM_UNSENT_DECISION_COUNT = 20;
+
 function needsStackPage({ stack }: RootState): boolean {
   return (
     stack.paging === 'stale' ||
@@ -20,11 +23,14 @@ function needsStackPage({ stack }: RootState): boolean {
   );
 }
 
-/** The server ranks by its own copy of the profile, and leaves out what it holds as decided. */
+/** Whether the server lacks an edit that its ranking, its selection or its count depends on. */
 export function isStackBlockedByQueue({ queue }: RootState): boolean {
-  return Object.values(queue).some(
-    (entry) =>
-      entry.kind === 'profile' || (entry.kind === 'decision' && entry.values.value === 'none'),
+  const entries = Object.values(queue);
+  const decisions = entries.filter((entry) => entry.kind === 'decision');
+  return (
+    entries.some(({ kind }) => kind === 'profile') ||
+    decisions.some(({ values }) => values.value === 'none') ||
+    decisions.length > MAXIMUM_UNSENT_DECISION_COUNT
   );
 }
 

@@ -15,9 +15,9 @@ import {
   undoDecision,
 } from '@/store';
 
-import { buildRankedProperties } from '../../dev/in-memory';
 import { refresh } from './refresh';
 import { advanceTime, installFakeTimers, setUpDevice, waitForRetries } from './testing/device';
+import { buildRankedProperties } from '../../dev/in-memory';
 
 installFakeTimers();
 

@@ -6,7 +6,7 @@ import { startSyncEngine } from './engine';
 import { observeState } from './observe';
 import { restoreSession } from './session';
 
-export interface AppRuntime {
+interface AppRuntime {
   /** Already holds the stored session and its cache. */
   store: AppStore;
   /** Synchronises whenever a user is signed in, until the returned function is called. */

@@ -12,9 +12,6 @@ import {
   selectUser,
 } from '@/store';
 
-import { TEST_LOGIN } from '../../dev/in-memory';
-import { createMemoryStorage } from '../../dev/in-memory/device';
-import { createStorageTokenStore } from '../../dev/tokenStore';
 import { createAccount, deleteAccount, signIn, signOut } from './session';
 import {
   advanceTime,
@@ -25,6 +22,9 @@ import {
   waitForRetries,
 } from './testing/device';
 import { createServer } from './testing/server';
+import { TEST_LOGIN } from '../../dev/in-memory';
+import { createMemoryStorage } from '../../dev/in-memory/device';
+import { createStorageTokenStore } from '../../dev/tokenStore';
 
 installFakeTimers();
 

@@ -8,9 +8,9 @@ import {
   undoDecision,
 } from '@/store';
 
-import { buildProperty, buildRankedProperties } from '../../dev/in-memory';
 import { refresh } from './refresh';
 import { advanceTime, installFakeTimers, setUpDevice, waitForRetries } from './testing/device';
+import { buildProperty, buildRankedProperties } from '../../dev/in-memory';
 
 installFakeTimers();
 
@@ -125,6 +125,15 @@ test('the stack is fetched only after the profile change has reached the server'
 
   await releaseResponse();
   expect(device.api.getStack).toHaveBeenCalledWith(expect.anything(), undefined);
+});
+
+test('the count is right after a long offline stretch', async () => {
+  const { device } = await setUpLongStack();
+  device.setOnline(false);
+  for (let swipeCount = 0; swipeCount < 70; swipeCount++) passTopCard(device);
+  device.setOnline(true);
+  await advanceTime();
+  expect(device.select(selectRemainingCount)).toBe(130);
 });
 
 test('an empty stack that waits for a failing profile change reports the error', async () => {

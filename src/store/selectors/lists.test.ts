@@ -1,11 +1,11 @@
 import { DEFAULT_PROFILE } from '@/api';
 
+import { selectListItems, selectPriceCutCount } from './lists';
 import { buildProperty, buildRankedProperties } from '../../../dev/in-memory';
 import { setUpStore } from '../testing/setUpStore';
 import { decide } from '../thunks/decisions';
 import { saveProfile, saveScenario } from '../thunks/edits';
 import { receiveProperties, settleEdits } from '../thunks/serverChanges';
-import { selectListItems, selectPriceCutCount } from './lists';
 
 function setUpLike() {
   const property = buildProperty();

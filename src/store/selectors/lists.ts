@@ -11,8 +11,8 @@ import {
 
 import { getRecordKey, type SyncedRecord } from '../records';
 import type { RootState } from '../rootReducer';
-import { listConfirmedRecords, type Shard } from '../slices/confirmed';
 import { hasOverride, selectProfile } from './records';
+import { listConfirmedRecords, type Shard } from '../slices/confirmed';
 
 export type ListName = Exclude<DecisionValue, 'none'>;
 

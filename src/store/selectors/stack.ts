@@ -7,7 +7,7 @@ import { matchesArea } from '../matchesArea';
 import type { RootState } from '../rootReducer';
 import { selectArea, selectDecisionValue, selectProfile } from './records';
 
-export type StackStatus =
+type StackStatus =
   | 'ready'
   | 'loading'
   /** No undecided property matches the area and filters. */

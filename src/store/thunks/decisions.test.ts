@@ -1,9 +1,9 @@
+import { decide, undoDecision } from './decisions';
+import { saveArea } from './edits';
 import { buildRankedProperties } from '../../../dev/in-memory';
 import { selectCanUndo } from '../selectors/basic';
 import { selectDecisionValue, selectPendingCount } from '../selectors/records';
 import { setUpStore } from '../testing/setUpStore';
-import { decide, undoDecision } from './decisions';
-import { saveArea } from './edits';
 
 const setUp = (count = 3) => setUpStore(buildRankedProperties(count));
 

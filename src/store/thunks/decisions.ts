@@ -27,7 +27,7 @@ export const decide =
     else if (previous.value !== 'none') dispatch(rebuildStack({ keepsTopCard: true }));
   };
 
-export interface UndoneDecision {
+interface UndoneDecision {
   propertyId: string;
   undoneValue: DecisionValue;
 }

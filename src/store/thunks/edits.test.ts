@@ -1,11 +1,11 @@
 import { DEFAULT_AREA, DEFAULT_PROFILE, EMPTY_SCENARIO } from '@/api';
 
+import { decide } from './decisions';
+import { resetScenario, saveArea, saveNote, saveProfile, saveScenario } from './edits';
 import { buildProperty, buildRankedProperties } from '../../../dev/in-memory';
 import { selectCanUndo } from '../selectors/basic';
 import { selectNote, selectPendingCount, selectScenario } from '../selectors/records';
 import { setUpStore } from '../testing/setUpStore';
-import { decide } from './decisions';
-import { resetScenario, saveArea, saveNote, saveProfile, saveScenario } from './edits';
 
 test('a profile change ranks the cached cards again at once', () => {
   const studio = buildProperty({ price: 80_000, estRentMonthly: 400, market: null });
@@ -80,4 +80,10 @@ test('resetting a scenario keeps the note', () => {
 
   expect(select(selectScenario, ids[0])).toBeNull();
   expect(select(selectNote, ids[0])).toBe('South-facing');
+});
+
+test('a note loses only the characters that the server cannot store', () => {
+  const { dispatch, select, ids } = setUpStore([buildProperty()]);
+  dispatch(saveNote(ids[0], 'Vue 🌊🌊 mer\0 \ud83c'));
+  expect(select(selectNote, ids[0])).toBe('Vue 🌊🌊 mer ');
 });

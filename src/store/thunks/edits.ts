@@ -54,9 +54,13 @@ export const saveScenario =
 export const resetScenario = (propertyId: string): AppThunk =>
   saveScenario(propertyId, EMPTY_SCENARIO);
 
+/** NUL, or half of an emoji that a length limit cut: the server would refuse the whole note. */
+const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+
 export const saveNote =
-  (propertyId: string, text: string): AppThunk =>
+  (propertyId: string, enteredText: string): AppThunk =>
   (dispatch, getState) => {
+    const text = enteredText.replace(UNSTORABLE_CHARACTERS, '');
     if (text === selectNote(getState(), propertyId)) return;
     dispatch(queueEdit({ kind: 'note', subjectId: propertyId, values: { text } }));
   };

@@ -10,12 +10,12 @@ import type { Property } from '@/api';
 import { editsSettled, type Settlement } from '../actions';
 import type { SyncedRecord } from '../records';
 import type { AppThunk, RootState } from '../rootReducer';
+import { pruneStack, rebuildStack } from './stack';
 import { selectArea, selectDecisionValue, selectProfile } from '../selectors/records';
 import { propertiesReceived } from '../slices/catalogue';
 import { recordsReceived } from '../slices/confirmed';
 import { historyCleared } from '../slices/history';
 import { stackInvalidated } from '../slices/stack';
-import { pruneStack, rebuildStack } from './stack';
 
 const applyRecordChange =
   (action: UnknownAction, records: SyncedRecord[]): AppThunk =>

@@ -4,10 +4,10 @@ import { Provider } from 'react-redux';
 import { ApiError } from '@/api';
 import { selectSessionEndReason } from '@/store';
 
-import { buildProperty } from '../../../dev/in-memory';
-import { advanceTime, installFakeTimers, setUpDevice } from '../testing/device';
 import { useApiQuery } from './useApiQuery';
 import { useComparableSales, useProperty } from './useCachedQuery';
+import { buildProperty } from '../../../dev/in-memory';
+import { advanceTime, installFakeTimers, setUpDevice } from '../testing/device';
 
 installFakeTimers();
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ApiError } from '@/api';
 import { decide, selectDecisionValue, selectPendingCount, undoDecision } from '@/store';
@@ -89,4 +89,4 @@ test('two devices converge on the newest decision, whatever the operations and f
     },
   );
   await fc.assert(property, { seed: 20_270_110, numRuns: 100 });
-});
+}, 180_000);

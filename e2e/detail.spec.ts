@@ -1,7 +1,7 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 import { format, subDays } from 'date-fns';
 
-import { expect, importListings, importRows, swipe, test } from './support';
+import { API_URL, expect, importListings, importRows, swipe, test } from './support';
 import { findApartment, getField, getSection } from './support/detail';
 
 const BASTIA = '2B033';
@@ -133,6 +133,20 @@ test('an edited rent reaches the server and survives a restart', async ({ page, 
   await page.reload();
 
   await expect(getField(page, 'Monthly rent')).toHaveValue('1,234');
+});
+
+test('"Rent unknown" leads to the rent field', async ({ page, api, openApp }) => {
+  const property = await findApartment(api, BASTIA);
+  await page.route(`${API_URL}/properties/${property.id}`, (route) =>
+    route.fulfill({ json: { ...property, estRentMonthly: null } }),
+  );
+  await openApp(`/property/${property.id}`);
+
+  await page.getByRole('button', { name: 'Rent unknown' }).tap();
+  await page.keyboard.type('850');
+
+  await expect(getField(page, 'Monthly rent')).toBeInViewport();
+  await expect(getCashFlowTile(page)).toContainText('€');
 });
 
 test('a note typed offline reaches the server on reconnection', async ({

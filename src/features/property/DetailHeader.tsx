@@ -53,6 +53,8 @@ export const DetailHeader = memo(function DetailHeader(props: DetailHeaderProps)
   );
   const barStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
+  // The offline strip takes the top inset, and the status bar with it.
+  const isPhotoUnderStatusBar = isFocused && !isSolid && topInset > 0;
   const buttonVariant = isSolid ? 'plain' : 'photo';
   const url = findMainUrl(property.sourceRefs);
   return (
@@ -61,7 +63,7 @@ export const DetailHeader = memo(function DetailHeader(props: DetailHeaderProps)
       className="absolute inset-x-0 top-0 z-10 flex-row items-center justify-between px-2"
       style={{ height: topInset + BAR_HEIGHT, paddingTop: topInset }}
     >
-      {isFocused && !isSolid && <StatusBar style="light" />}
+      {isPhotoUnderStatusBar && <StatusBar style="light" />}
       <Animated.View pointerEvents="none" style={[StyleSheet.absoluteFill, barStyle]}>
         <View
           className="flex-1 items-center justify-center border-b border-border bg-surface px-14"

@@ -21,7 +21,7 @@ export function DetailSkeleton() {
             </View>
             <SkeletonBlock className="size-14 rounded-[18px]" />
           </View>
-          <BlockRow count={3} className="h-[69px] rounded-control" />
+          <BlockRow count={3} className="h-[70px] rounded-control" />
           <SkeletonBlock className="my-2.5 h-5 w-32 rounded-tag" />
           <BlockRow count={4} className="h-12 rounded-tile" />
           <BlockRow count={4} className="h-12 rounded-tile" />

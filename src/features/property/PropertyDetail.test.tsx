@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { DATA_CREDITS, DISCLAIMER_SUMMARY } from '@/features/legal';
-import { advanceTime, pressControl, startApp } from '@/testing';
+import { advanceTime, startApp } from '@/testing';
+import { pressControl } from '@/testing/interactions';
 
 import { getField, getSection, renderDetail } from './testing/renderDetail';
 

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useRef } from 'react';
+import { type TextInput, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
@@ -20,6 +21,7 @@ import { Summary } from './figures/Summary';
 import { NoteSection } from './NoteSection';
 import { Hero } from './photos/Hero';
 import { KEYBOARD_BAR_HEIGHT, KeyboardBar } from './scenario/KeyboardBar';
+import { ScenarioBadge } from './scenario/ScenarioBadge';
 import { ScenarioSection } from './scenario/ScenarioSection';
 import { useScenarioEditor } from './scenario/useScenarioEditor';
 import { SectionDivider } from './Section';
@@ -36,6 +38,7 @@ export function PropertyDetail({ property }: { property: Property }) {
   const inputs = toFinanceInputs(property, editor.scenario);
   const metrics = computeMetrics(inputs, profile);
 
+  const rentInputRef = useRef<TextInput>(null);
   const scrollOffset = useSharedValue(0);
   const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 
@@ -49,8 +52,9 @@ export function PropertyDetail({ property }: { property: Property }) {
         style={{ flex: 1 }}
         onScroll={trackScroll}
       >
-        <Hero property={property} scrollOffset={scrollOffset} />
+        <Hero key={property.photos.length} property={property} scrollOffset={scrollOffset} />
         <View className="rounded-t-sheet bg-surface px-4 pb-6 pt-5">
+          {editor.hasOverrides && <ScenarioBadge priceOffered={editor.scenario.priceOffered} />}
           <View className="mb-3 gap-3">
             {property.status === 'gone' && (
               <Notice
@@ -60,7 +64,13 @@ export function PropertyDetail({ property }: { property: Property }) {
                 message="These are its last known figures."
               />
             )}
-            <Summary property={property} inputs={inputs} metrics={metrics} editor={editor} />
+            <Summary
+              property={property}
+              inputs={inputs}
+              metrics={metrics}
+              isRentEstimated={editor.getField('monthlyRent').origin === 'estimate'}
+              onEnterRent={() => rentInputRef.current?.focus()}
+            />
             {listWarnings(property, profile.holdYears, new Date()).map((warning) => (
               <Notice key={warning.title} tone="warning" icon="warning-outline" {...warning} />
             ))}
@@ -73,7 +83,12 @@ export function PropertyDetail({ property }: { property: Property }) {
             marketGapPct={metrics.marketGapPct}
           />
           <SectionDivider />
-          <ScenarioSection editor={editor} inputs={inputs} profile={profile} />
+          <ScenarioSection
+            rentInputRef={rentInputRef}
+            editor={editor}
+            inputs={inputs}
+            profile={profile}
+          />
           <SectionDivider />
           <ReturnsSection metrics={metrics} holdYears={profile.holdYears} />
           <SectionDivider />

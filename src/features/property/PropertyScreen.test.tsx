@@ -2,14 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { ApiError } from '@/api';
-import {
-  advanceTime,
-  buildProperty,
-  createTestServices,
-  pressControl,
-  renderApp,
-  startApp,
-} from '@/testing';
+import { advanceTime, buildProperty, createTestServices, renderApp, startApp } from '@/testing';
+import { pressControl } from '@/testing/interactions';
 
 const createPendingResponse = () => new Promise(() => {});
 

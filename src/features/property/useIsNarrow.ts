@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { MAX_FONT_SCALE } from '@/theme';
 
-const MINIMUM_REGULAR_WIDTH = 360;
+const MINIMUM_REGULAR_WIDTH = 375;
 
 /** True on a small phone, and on a larger one whose enlarged text leaves as little room. */
 export function useIsNarrow(): boolean {

@@ -24,7 +24,7 @@ export function FigureTiles({ figures }: { figures: Figure[] }) {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          className={`flex-1 items-center gap-0.5 rounded-control px-1 py-3 ${index === 0 ? 'bg-accent-tint' : 'bg-inset'}`}
+          className={`min-h-[70px] flex-1 items-center justify-center gap-0.5 rounded-control px-1 py-2 ${index === 0 ? 'bg-accent-tint' : 'bg-inset'}`}
         >
           <Text
             variant={isCompact ? 'heading' : 'headline'}

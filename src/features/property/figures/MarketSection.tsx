@@ -8,8 +8,12 @@ import type { ColorRole } from '@/theme';
 import { Text } from '@/ui';
 
 import { MARKET_DEFINITIONS } from '../definitions';
+import { DefinitionsButton } from '../DefinitionsButton';
 import { Section } from '../Section';
+import { useIsNarrow } from '../useIsNarrow';
 import { MarketScale } from './MarketScale';
+
+const TITLE = 'Against the market';
 
 interface MarketSectionProps {
   property: Property;
@@ -43,17 +47,17 @@ function getGapColor(marketGapPct: number | null): ColorRole {
 }
 
 export function MarketSection({ property, price, marketGapPct }: MarketSectionProps) {
+  const isNarrow = useIsNarrow();
   const { market, cityName } = property;
   const pricePerM2 = computePricePerM2(price, property.surfaceM2);
   const obstacle = describeObstacle(property);
   const gapColor = getGapColor(marketGapPct);
 
+  const badge = !obstacle && <MarketGapBadge property={property} marketGapPct={marketGapPct} />;
+
   return (
-    <Section
-      title="Against the market"
-      definitions={MARKET_DEFINITIONS}
-      accessory={!obstacle && <MarketGapBadge property={property} marketGapPct={marketGapPct} />}
-    >
+    <Section title={TITLE} accessory={!isNarrow && badge}>
+      {isNarrow && <View className="flex-row">{badge}</View>}
       <View className="mt-1 flex-row justify-between gap-3">
         {pricePerM2 !== null && (
           <UnitPrice
@@ -71,14 +75,12 @@ export function MarketSection({ property, price, marketGapPct }: MarketSectionPr
         )}
       </View>
       {marketGapPct !== null && <MarketScale gapPct={marketGapPct} markerColor={gapColor} />}
-      <Text variant="footnote" color="muted" className="mt-1">
-        {describeSample(property)}
-      </Text>
-      {obstacle && (
-        <Text variant="footnote" color="muted">
-          {obstacle}
+      <View className="-mb-3 min-h-11 flex-row items-center justify-between gap-2">
+        <Text variant="footnote" color="muted" className="flex-1">
+          {obstacle ?? describeSample(property)}
         </Text>
-      )}
+        <DefinitionsButton title={TITLE} definitions={MARKET_DEFINITIONS} />
+      </View>
     </Section>
   );
 }

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { advanceTime, buildProperty, pressControl } from '@/testing';
+import { advanceTime, buildProperty } from '@/testing';
+import { pressControl } from '@/testing/interactions';
 
 import { enterFigure, getSection, renderDetail } from '../testing/renderDetail';
 

@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { CarouselRef } from 'react-native-reanimated-carousel';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import type { Property } from '@/api';
 import { PropertyPhoto } from '@/features/listing';
@@ -14,6 +14,13 @@ import { PhotoPager } from './PhotoPager';
 import { PhotoCounter } from './PhotoPosition';
 import { ZoomableView } from './ZoomableView';
 
+const CONTROLS_STYLE = {
+  flex: 1,
+  alignItems: 'flex-start',
+  justifyContent: 'space-between',
+  padding: 8,
+} as const;
+
 interface PhotoViewerProps {
   property: Property;
   initialIndex: number;
@@ -23,7 +30,6 @@ interface PhotoViewerProps {
 /** The photos at full screen, whole and zoomable. */
 export function PhotoViewer({ property, initialIndex, onClose }: PhotoViewerProps) {
   const { height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
   const pagerRef = useRef<CarouselRef>(null);
   const [index, setIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
@@ -39,7 +45,7 @@ export function PhotoViewer({ property, initialIndex, onClose }: PhotoViewerProp
       onRequestClose={closeViewer}
     >
       <StatusBar style="light" />
-      {/* On Android a modal is a separate window, outside the app's gesture root. */}
+      {/* A modal is a separate window, with a gesture root and safe area of its own. */}
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: fixedColors.photoViewer }}>
         <ThemeScope scheme="dark">
           <PhotoPager
@@ -55,31 +61,30 @@ export function PhotoViewer({ property, initialIndex, onClose }: PhotoViewerProp
               </ZoomableView>
             )}
           />
-          <View className="absolute left-2" style={{ top: insets.top + 4 }}>
-            <IconButton icon="close" label="Close photos" variant="photo" onPress={closeViewer} />
-          </View>
-          {photoCount > 1 && (
-            <View
-              className="absolute flex-row items-center gap-3 self-center"
-              style={{ bottom: insets.bottom + 16 }}
-            >
-              <IconButton
-                icon="chevron-back"
-                label="Previous photo"
-                variant="photo"
-                disabled={isZoomed || index === 0}
-                onPress={() => pagerRef.current?.prev()}
-              />
-              <PhotoCounter index={index} photoCount={photoCount} />
-              <IconButton
-                icon="chevron-forward"
-                label="Next photo"
-                variant="photo"
-                disabled={isZoomed || index === photoCount - 1}
-                onPress={() => pagerRef.current?.next()}
-              />
-            </View>
-          )}
+          <SafeAreaProvider pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+            <SafeAreaView pointerEvents="box-none" style={CONTROLS_STYLE}>
+              <IconButton icon="close" label="Close photos" variant="photo" onPress={closeViewer} />
+              {photoCount > 1 && (
+                <View className="mb-3 flex-row items-center gap-3 self-center">
+                  <IconButton
+                    icon="chevron-back"
+                    label="Previous photo"
+                    variant="photo"
+                    disabled={isZoomed || index === 0}
+                    onPress={() => pagerRef.current?.prev()}
+                  />
+                  <PhotoCounter index={index} photoCount={photoCount} />
+                  <IconButton
+                    icon="chevron-forward"
+                    label="Next photo"
+                    variant="photo"
+                    disabled={isZoomed || index === photoCount - 1}
+                    onPress={() => pagerRef.current?.next()}
+                  />
+                </View>
+              )}
+            </SafeAreaView>
+          </SafeAreaProvider>
         </ThemeScope>
       </GestureHandlerRootView>
     </Modal>

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { type RefObject, useRef } from 'react';
 import { Pressable, type TextInput, View } from 'react-native';
 
 import { EMPTY_SCENARIO } from '@/api';
@@ -9,7 +9,14 @@ import { FIELD_NAMES, type FieldName, FIELDS } from './fields';
 import { OriginTag } from './OriginTag';
 import type { ScenarioEditor } from './useScenarioEditor';
 
-export function ScenarioFields({ editor }: { editor: ScenarioEditor }) {
+type InputRef = RefObject<TextInput | null>;
+
+export interface ScenarioFieldsProps {
+  editor: ScenarioEditor;
+  rentInputRef: InputRef;
+}
+
+export function ScenarioFields({ editor, rentInputRef }: ScenarioFieldsProps) {
   const showToast = useShowToast();
   const cellClassName = useIsNarrow() ? 'w-full px-[5px]' : 'w-1/2 px-[5px]';
 
@@ -26,7 +33,11 @@ export function ScenarioFields({ editor }: { editor: ScenarioEditor }) {
     <View className="-mx-[5px] flex-row flex-wrap gap-y-3">
       {FIELD_NAMES.map((name) => (
         <View key={name} className={cellClassName}>
-          <ScenarioField name={name} editor={editor} />
+          <ScenarioField
+            name={name}
+            editor={editor}
+            ref={name === 'monthlyRent' ? rentInputRef : undefined}
+          />
         </View>
       ))}
       {editor.canReset && (
@@ -38,8 +49,15 @@ export function ScenarioFields({ editor }: { editor: ScenarioEditor }) {
   );
 }
 
-function ScenarioField({ name, editor }: { name: FieldName; editor: ScenarioEditor }) {
-  const inputRef = useRef<TextInput>(null);
+interface ScenarioFieldProps {
+  name: FieldName;
+  editor: ScenarioEditor;
+  ref?: InputRef;
+}
+
+function ScenarioField({ name, editor, ref }: ScenarioFieldProps) {
+  const ownRef = useRef<TextInput>(null);
+  const inputRef = ref ?? ownRef;
   const { label, unit } = FIELDS[name];
   const { text, error, origin } = editor.getField(name);
   return (

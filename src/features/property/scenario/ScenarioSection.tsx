@@ -14,11 +14,9 @@ import { CASH_FLOW_DEFINITIONS } from '../definitions';
 import { CashFlowBreakdown, PaymentLine } from '../figures/CashFlowBreakdown';
 import { describeMissingInputs } from '../figures/missingInputs';
 import { Section } from '../Section';
-import { ScenarioFields } from './ScenarioFields';
-import type { ScenarioEditor } from './useScenarioEditor';
+import { ScenarioFields, type ScenarioFieldsProps } from './ScenarioFields';
 
-interface ScenarioSectionProps {
-  editor: ScenarioEditor;
+interface ScenarioSectionProps extends ScenarioFieldsProps {
   inputs: FinanceInputs;
   profile: FinancingProfile;
 }
@@ -29,7 +27,7 @@ function describeLoan(principal: number, { termYears, loanRatePct }: FinancingPr
     : `With a loan of ${formatEuros(principal)} at ${formatRate(loanRatePct)} over ${formatCount(termYears, 'year')}.`;
 }
 
-export function ScenarioSection({ editor, inputs, profile }: ScenarioSectionProps) {
+export function ScenarioSection({ editor, rentInputRef, inputs, profile }: ScenarioSectionProps) {
   const breakdown = computeCashFlowBreakdown(inputs, profile);
   const loan = computeLoan(inputs, profile);
   return (
@@ -38,7 +36,7 @@ export function ScenarioSection({ editor, inputs, profile }: ScenarioSectionProp
       definitions={CASH_FLOW_DEFINITIONS}
       accessory={<TextButton label="Edit financing" onPress={() => router.navigate('/profile')} />}
     >
-      <ScenarioFields editor={editor} />
+      <ScenarioFields editor={editor} rentInputRef={rentInputRef} />
       <View className="mt-4 gap-2">
         {breakdown ? (
           <CashFlowBreakdown

@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { EMPTY_SCENARIO, LIMITS } from '@/api';
-import { advanceTime, pressControl } from '@/testing';
+import { ApiError, EMPTY_SCENARIO, LIMITS } from '@/api';
+import { advanceTime } from '@/testing';
+import { pressControl } from '@/testing/interactions';
 
 import * as photoPagerModule from '../photos/PhotoPager';
 import { enterFigure, getField, getSection, renderDetail } from '../testing/renderDetail';
@@ -161,6 +162,16 @@ describe('an invalid figure', () => {
     expect(screen.getByLabelText('Rent /mo: €900')).toBeOnTheScreen();
   });
 
+  test('that starts a larger amount gets its message only once typing stops', async () => {
+    await renderDetail();
+
+    typeTexts('Price offered', ['140']);
+    expect(screen.queryByRole('alert')).toBeNull();
+    await advanceTime(SYNC_TIME_MS);
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter at least €1,000');
+  });
+
   test('is dropped when an unknown figure is left empty', async () => {
     await renderDetail({ estRentMonthly: null });
     typeTexts('Monthly rent', ['8']);
@@ -178,7 +189,7 @@ describe('a saved scenario', () => {
     await renderDetail({}, { scenario: SCENARIO });
 
     expect(screen.getByRole('heading', { name: '€150,000' })).toBeOnTheScreen();
-    expect(screen.getByText('at an offer of €140,000')).toBeOnTheScreen();
+    expect(screen.getByText('Your figures, offering €140,000')).toBeOnTheScreen();
   });
 
   test('is cleared by one reset', async () => {
@@ -198,6 +209,19 @@ describe('a saved scenario', () => {
 
     expect(await getServerScenario(detail)).toMatchObject(SCENARIO);
   });
+});
+
+test('a figure being typed is not stored once the account is deleted elsewhere', async () => {
+  const { services } = await renderDetail();
+  jest
+    .spyOn(services.api, 'postDecisions')
+    .mockRejectedValue(new ApiError('refused', { code: 'account_deleted' }));
+  typeTexts('Monthly rent', ['950']);
+
+  await pressControl('Like');
+
+  expect(screen).toHavePathname('/welcome');
+  expect(services.storage.getAllKeys()).toEqual([]);
 });
 
 test('only an estimated input is marked "Estimated"', async () => {

@@ -9,7 +9,7 @@ import { type Drafts, omitDraft, parseDrafts } from './drafts';
 import { FIELD_NAMES, type FieldName, getDefaultValue, getOrigin, toOverride } from './fields';
 import type { FigureOrigin } from './OriginTag';
 
-const IDLE_SAVE_DELAY_MS = 2000;
+const TYPING_PAUSE_MS = 2000;
 
 interface FieldState {
   text: string;
@@ -38,13 +38,18 @@ export function useScenarioEditor(property: Property): ScenarioEditor {
   const dispatch = useAppDispatch();
   const savedScenario = useAppSelector((state) => selectScenario(state, property.id));
   const [drafts, setDrafts] = useState<Drafts>({});
-  const { overrides, errors } = parseDrafts(property, drafts);
+  const [activeName, setActiveName] = useState<FieldName | null>(null);
+  const { overrides, errors } = parseDrafts(property, drafts, activeName);
   const scenario = { ...(savedScenario ?? EMPTY_SCENARIO), ...overrides };
   const hasOverrides = FIELD_NAMES.some((name) => scenario[name] !== null);
 
   const getValue = (name: FieldName) => scenario[name] ?? getDefaultValue(property, name);
   const saveChanges = (changes: Partial<Scenario>) => dispatch(saveScenario(property.id, changes));
-  useSaveWhenTypingStops(drafts, () => saveChanges(overrides));
+  const stopTyping = () => {
+    saveChanges(overrides);
+    setActiveName(null);
+  };
+  useOnTypingStop(drafts, stopTyping);
 
   return {
     scenario,
@@ -58,11 +63,14 @@ export function useScenarioEditor(property: Property): ScenarioEditor {
         origin: getOrigin(property, scenario, name),
       };
     },
-    changeText: (name, text) => setDrafts((current) => ({ ...current, [name]: text })),
+    changeText: (name, text) => {
+      setDrafts((current) => ({ ...current, [name]: text }));
+      setActiveName(name);
+    },
     finishEditing: (name) => {
+      stopTyping();
       const isLeftUnknown = drafts[name] === '' && getValue(name) === null;
       if (name in overrides || isLeftUnknown) {
-        saveChanges(overrides);
         setDrafts((current) => omitDraft(current, name));
       }
     },
@@ -77,20 +85,20 @@ export function useScenarioEditor(property: Property): ScenarioEditor {
   };
 }
 
-/** Calls `onSave` after a pause in typing, when the app leaves the foreground, and on unmount. */
-function useSaveWhenTypingStops(drafts: Drafts, onSave: () => void): void {
-  const saveDrafts = useEffectEvent(onSave);
+/** Calls `onStop` after a pause in typing, when the app leaves the foreground, and on unmount. */
+function useOnTypingStop(drafts: Drafts, onStop: () => void): void {
+  const notifyStop = useEffectEvent(onStop);
 
   useEffect(() => {
-    const timer = setTimeout(() => saveDrafts(), IDLE_SAVE_DELAY_MS);
+    const timer = setTimeout(() => notifyStop(), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [drafts]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => saveDrafts());
+    const subscription = AppState.addEventListener('change', () => notifyStop());
     return () => {
       subscription.remove();
-      saveDrafts();
+      notifyStop();
     };
   }, []);
 }

@@ -9,6 +9,7 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from typing import Any
 
 import httpx
 from aiosmtpd.controller import Controller
@@ -53,10 +54,14 @@ def find_free_port() -> int:
 
 
 @contextmanager
-def run_smtp_server(handler: object) -> Iterator[str]:
+def run_smtp_server(handler: object, **controller_options: Any) -> Iterator[str]:
     """Yield the URL of an SMTP server that passes its mail to an aiosmtpd `handler`."""
     controller = Controller(
-        handler, hostname=LOOPBACK, port=find_free_port(), ready_timeout=TIMEOUT_SECONDS
+        handler,
+        hostname=LOOPBACK,
+        port=find_free_port(),
+        ready_timeout=TIMEOUT_SECONDS,
+        **controller_options,
     )
     controller.start()
     try:

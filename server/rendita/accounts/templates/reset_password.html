@@ -1,7 +1,8 @@
 {% extends "page.html" %}
 {% block title %}Choose a new password{% endblock %}
 {% block content %}
-<p>For <strong>{{ email }}</strong>. You will be signed out on all your devices.</p>
+<p><strong>{{ email }}</strong></p>
+<p>Saving it signs you out on all your devices.</p>
 <form method="post">
   <input type="hidden" name="code" value="{{ code }}">
   <input hidden autocomplete="username" value="{{ email }}">

@@ -1,6 +1,5 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
-
 import type { MapFrameProps } from '@/services/mapFrame';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 
 /** Defines the object that react-native-webview injects on a phone. */
 const BRIDGE_SCRIPT = `<script>

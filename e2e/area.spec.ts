@@ -1,8 +1,8 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 
-import { computeDistanceKm } from '../src/lib/geo';
 import { expect, test } from './support';
 import { breakMapPage, getMap, updateArea } from './support/map';
+import { computeDistanceKm } from '../src/lib/geo';
 
 const AJACCIO = { lat: 41.91886, lon: 8.73812 };
 const PORTO_VECCHIO_CODE = '2A247';

@@ -12,7 +12,7 @@ describe('WebViewMapFrame', () => {
   it.each([
     ['about:blank', true],
     ['https://example.com/', false],
-    ['file:///map.html', false],
+    ['data:text/html,page', false],
     ['tel:0495000000', false],
   ])('answers a navigation to %s with %s', (url, isAllowed) => {
     expect(renderWebView().props.onShouldStartLoadWithRequest({ url })).toBe(isAllowed);

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { formatCount } from '@/lib/format';
 import { Card, Notice, Screen, TabBarFade, Text, TextButton, useTabBarClearance } from '@/ui';
 
-import { MapMessage, type MapMessageProps } from './MapMessage';
 import { CalloutList } from './CalloutList';
+import { MapMessage, type MapMessageProps } from './MapMessage';
 import type { MapPin } from './protocol';
 
 interface PinListProps {

@@ -4,9 +4,9 @@ import { formatCount } from '@/lib/format';
 import { shadows } from '@/theme';
 import { Card, IconButton, Text } from '@/ui';
 
+import { CalloutList } from './CalloutList';
 import { PendingProperties } from './PendingProperties';
 import { PropertyCallout } from './PropertyCallout';
-import { CalloutList } from './CalloutList';
 import { usePagedProperties } from './usePagedProperties';
 
 const GROUP_HEIGHT_RATIO = 0.45;

@@ -17,8 +17,8 @@ test('liked properties are compared on the user’s own figures', async ({ page,
   }
   await page.getByRole('button', { name: 'Compare 3 properties' }).tap();
 
-  await expect(page.getByRole('cell', { name: /^Price €/ })).toHaveCount(3);
-  await expect(page.getByRole('cell', { name: /^Price €.*, best/ })).toHaveText('€20,000');
+  await expect(page.getByRole('cell', { name: /^Price offered €/ })).toHaveCount(3);
+  await expect(page.getByRole('cell', { name: /^Price offered €.*, best/ })).toHaveText('€20,000');
 });
 
 test('a link without known properties leads to Likes', async ({ page, openApp }) => {

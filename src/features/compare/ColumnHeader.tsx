@@ -8,14 +8,15 @@ import {
   PropertyPhoto,
   SALE_RESTRICTION_LABELS,
 } from '@/features/listing';
+import { formatCompactEuros } from '@/lib/format';
 import { DISABLED_OPACITY } from '@/theme';
-import { Icon, Text, Touchable } from '@/ui';
+import { Badge, Icon, Text, Touchable } from '@/ui';
 
 import type { ComparedProperty } from './comparison';
 
 export const OWN_FIGURES_ICON = 'pencil';
 
-/** Identifies a column and opens its property. */
+/** Opens the column's property. The asking price tells apart similar ones that have no photo. */
 export function ColumnHeader({ property, scenario }: ComparedProperty) {
   const isGone = property.status === 'gone';
   const restriction = property.saleRestriction && SALE_RESTRICTION_LABELS[property.saleRestriction];
@@ -34,6 +35,9 @@ export function ColumnHeader({ property, scenario }: ComparedProperty) {
         style={isGone && { opacity: DISABLED_OPACITY }}
       >
         <PropertyPhoto property={property} isThumbnail />
+        <View className="absolute bottom-1 left-1">
+          <Badge label={formatCompactEuros(property.price)} tone="photo" size="small" />
+        </View>
       </View>
       {scenario && (
         <View className="absolute right-1 top-1 size-6 items-center justify-center rounded-full bg-accent-tint">

@@ -29,7 +29,7 @@ describe('Compare', () => {
     });
 
     expect(screen.getByRole('button', { name: /Ajaccio, Your figures$/ })).toBeOnTheScreen();
-    expect(screen.getByText('€120,000')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Price offered €120,000/)).toBeOnTheScreen();
   });
 
   it('marks a property that is no longer for sale', async () => {

@@ -84,11 +84,12 @@ const formatPrice = (price: number) =>
 
 const formatEnergyRank = (rank: number) => ENERGY_CLASSES[rank] ?? NOT_AVAILABLE;
 
-function defineRows(holdYears: number): RowDefinition[] {
+function defineRows(holdYears: number, hasPriceOffered: boolean): RowDefinition[] {
   const { min, max } = Math;
+  const priceLabel = hasPriceOffered ? 'Price offered' : 'Price';
   const irrLabel = `IRR, ${formatCount(holdYears, 'year')}`;
   return [
-    { figure: 'price', label: 'Price', format: formatPrice, pickBest: min },
+    { figure: 'price', label: priceLabel, format: formatPrice, pickBest: min },
     { figure: 'score', label: 'Score', format: formatNumber, pickBest: max },
     { figure: 'cashFlowMonthly', label: 'Cash flow', format: formatSignedEuros, pickBest: max },
     { figure: 'grossYieldPct', label: 'RRP', format: formatPercent, pickBest: max },
@@ -121,7 +122,8 @@ export function buildComparison(
 ): ComparisonRow[] {
   const columns = items.map((item) => ({ ...item, figures: computeFigures(item, profile, today) }));
   const rankedColumns = columns.filter(({ property }) => !property.saleRestriction);
-  return defineRows(profile.holdYears).map((row) => {
+  const hasPriceOffered = items.some(({ scenario }) => scenario?.priceOffered);
+  return defineRows(profile.holdYears, hasPriceOffered).map((row) => {
     const { figure, label } = row;
     const bestText = findBestText(
       rankedColumns.map(({ figures }) => figures[figure]),

@@ -4,7 +4,6 @@ export {
   findLettingBan,
   isRentFrozen,
   LETTING_RULES_YEAR,
-  type LettingBan,
   SOCIAL_LEVY_PCT,
   USUAL_MAXIMUM_TERM_YEARS,
 } from './lettingRules';
@@ -18,7 +17,7 @@ export {
   type MarketPosition,
   MINIMUM_SALE_COUNT,
 } from './market';
-export { computeMaximumOffer, meetsOfferTarget, type OfferTarget } from './maximumOffer';
+export { computeMaximumOffer, meetsOfferTarget } from './maximumOffer';
 export {
   computeBasicMetrics,
   computeMetrics,

@@ -12,7 +12,7 @@ export const USUAL_MAXIMUM_TERM_YEARS = 25;
 /** New lettings are banned from 1 January of these years. */
 const BAN_START_YEARS: Partial<Record<EnergyClass, number>> = { G: 2025, F: 2028, E: 2034 };
 
-export interface LettingBan {
+interface LettingBan {
   startYear: number;
   isInForce: boolean;
 }

@@ -6,7 +6,7 @@ const PRICE_STEP = 100;
 /** Bounds the search at €1 billion, which only a target that every price meets can reach. */
 const MAXIMUM_STEP_COUNT = 10_000_000;
 
-export type OfferTarget = { cashFlowMonthly: number } | { grossYieldPct: number };
+type OfferTarget = { cashFlowMonthly: number } | { grossYieldPct: number };
 
 /** Whether buying at `inputs.price` reaches `target`; false while the figure is unknown. */
 export function meetsOfferTarget(

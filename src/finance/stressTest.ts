@@ -20,7 +20,7 @@ export interface StressOutcome {
   irrPct: number | null;
 }
 
-export type StressCase =
+type StressCase =
   | 'base'
   | 'combined'
   | 'lowerRent'

@@ -9,7 +9,7 @@ export interface NumberRules {
   isInteger?: boolean;
 }
 
-export type NumberErrorCause = 'empty' | 'malformed' | 'notInteger' | 'tooSmall' | 'tooLarge';
+type NumberErrorCause = 'empty' | 'malformed' | 'notInteger' | 'tooSmall' | 'tooLarge';
 
 /** `message` is written for the user, to display under the field. */
 export type ParsedNumber =

@@ -1,7 +1,7 @@
 import { DEFAULT_PROFILE, EMPTY_SCENARIO } from '@/api';
 
-import { buildProperty } from '../../../dev/in-memory';
 import { buildComparison } from './comparison';
+import { buildProperty } from '../../../dev/in-memory';
 
 const TODAY = new Date(2026, 5, 15);
 

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '@/testing';
 
-import { getToolButton, openTool, renderOfferTools } from '../testing/renderOfferTools';
 import { TARGET_METRICS } from './offerAdvice';
+import { getToolButton, openTool, renderOfferTools } from '../testing/renderOfferTools';
 
 const TITLE = 'Maximum offer';
 

@@ -29,7 +29,7 @@ export const TARGET_METRICS = {
   },
 };
 
-export interface OfferAdvice {
+interface OfferAdvice {
   /** Never above the asking price. Null when no price can be advised. */
   price: number | null;
   card: Omit<HighlightContent, 'label'>;

@@ -1,5 +1,5 @@
-import { buildProperty } from '../../../../dev/in-memory';
 import { summarizePriceHistory } from './priceEvents';
+import { buildProperty } from '../../../../dev/in-memory';
 
 const firstSeenAt = '2026-10-01T12:00:00';
 

@@ -1,6 +1,6 @@
+import { describeSaleContext, summarizeSales } from './salesSummary';
 import { buildProperty } from '../../../../dev/in-memory';
 import { buildSales } from '../testing/sales';
-import { describeSaleContext, summarizeSales } from './salesSummary';
 
 const fiveSales = buildSales([0, 0.2, 0.4, 0.9, 1.3]);
 

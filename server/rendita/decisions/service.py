@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -18,6 +18,19 @@ from rendita.models.user_data import Decision
 
 PAGE_SIZE = 1000
 
+# Every swipe runs these statements, so they are built once.
+KNOWN_IDS_QUERY = select(Property.id).where(
+    Property.id == any_(bindparam("ids", type_=ARRAY(Uuid)))
+)
+RESERVE_REVISIONS = (
+    update(User)
+    .where(User.id == bindparam("user_id"))
+    .values(
+        decision_revision=func.greatest(User.decision_revision, bindparam("min_revision"))
+        + bindparam("count")
+    )
+    .returning(User.decision_revision)
+)
 _INSERT = insert(Decision)
 UPSERT_IF_NEWER = _INSERT.on_conflict_do_update(
     index_elements=[Decision.user_id, Decision.property_id],
@@ -34,7 +47,7 @@ def save_decisions(
 ) -> list[UUID]:
     """Store each decision that is newer than the stored one; return the unknown property ids."""
     newest_decisions = _keep_newest_per_property(decisions)
-    known_ids = set(session.scalars(select(Property.id).where(Property.id.in_(newest_decisions))))
+    known_ids = set(session.connection().scalars(KNOWN_IDS_QUERY, {"ids": list(newest_decisions)}))
     if known_ids:
         first_revision = _reserve_revisions(session, principal.user_id, len(known_ids))
         known_decisions = [item for key, item in newest_decisions.items() if key in known_ids]
@@ -80,11 +93,5 @@ def _reserve_revisions(session: Session, user_id: UUID, count: int) -> int:
     cursor never passes one that is still uncommitted. Revisions keep up with the clock, so that
     they exceed the cursors on devices after the database is restored from a backup too.
     """
-    current_revision = func.greatest(User.decision_revision, time.time_ns() // 1000)
-    last_revision = session.connection().execute(
-        update(User)
-        .where(User.id == user_id)
-        .values(decision_revision=current_revision + count)
-        .returning(User.decision_revision)
-    )
-    return last_revision.scalar_one() - count + 1
+    parameters = {"user_id": user_id, "count": count, "min_revision": time.time_ns() // 1000}
+    return session.connection().execute(RESERVE_REVISIONS, parameters).scalar_one() - count + 1

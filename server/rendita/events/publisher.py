@@ -1,11 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from rendita.events.schemas import EventResource, Notification
 
 CHANNEL = "rendita_events"
+NOTIFY = select(func.pg_notify(CHANNEL, bindparam("payload")))
 
 
 def publish_event(
@@ -22,4 +23,4 @@ def publish_event(
     notification = Notification(
         resource=resource, user_id=user_id, origin_session_id=origin_session_id
     )
-    session.execute(select(func.pg_notify(CHANNEL, notification.model_dump_json())))
+    session.connection().execute(NOTIFY, {"payload": notification.model_dump_json()})

@@ -1,7 +1,14 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 
 import { expect, importListings, startDrag, test } from './support';
-import { breakMapPage, getMap, openLargestCluster, updateArea } from './support/map';
+import {
+  breakMapPage,
+  getCluster,
+  getLargestClusterCount,
+  getMap,
+  openLargestCluster,
+  updateArea,
+} from './support/map';
 
 const MARKUP = '<img src=x onerror="throw new Error()"><b>bold</b>';
 
@@ -52,16 +59,13 @@ test('every property of one position is reachable', async ({ page, api, openApp 
 
 test('a tap on a cluster zooms in on its pins', async ({ page, openApp }) => {
   await openApp('/map');
-  const clusters = getMap(page).getByRole('button', { name: /\d+ properties/ });
-  const getLargestCount = async () => Math.max(...(await clusters.allTextContents()).map(Number));
-  await expect.poll(getLargestCount).toBeGreaterThan(30);
-  const initialCount = await getLargestCount();
+  // More than the cached cards, so the server's pins have arrived.
+  await expect.poll(() => getLargestClusterCount(page)).toBeGreaterThan(100);
+  const initialCount = await getLargestClusterCount(page);
 
-  await getMap(page)
-    .getByRole('button', { name: `${initialCount} properties`, exact: true })
-    .tap();
+  await getCluster(page, initialCount).tap();
 
-  await expect.poll(getLargestCount).toBeLessThan(initialCount);
+  await expect.poll(() => getLargestClusterCount(page)).toBeLessThan(initialCount);
 });
 
 test('a drag pans the map, and a button brings the area back', async ({ page, openApp }) => {
@@ -69,7 +73,7 @@ test('a drag pans the map, and a button brings the area back', async ({ page, op
   const label = getMap(page).getByText('Ajaccio', { exact: true });
   await expect(label).toBeInViewport();
 
-  const release = await startDrag(page.locator('iframe'), { x: -190, y: 300 });
+  const release = await startDrag(getMap(page).locator('.map'), { x: -190, y: 415 });
   await release();
   await expect(label).not.toBeInViewport();
 

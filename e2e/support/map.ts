@@ -20,12 +20,29 @@ export async function breakMapPage(page: Page) {
   });
 }
 
+export const getCluster = (page: Page, pinCount: number) =>
+  getMap(page)
+    .getByRole('button', { name: `${pinCount} properties`, exact: true })
+    .first();
+
+/** Among the clusters on screen; the page also mounts some beyond its edges. */
+export function getLargestClusterCount(page: Page) {
+  return getMap(page)
+    .getByRole('button', { name: /\d+ properties/ })
+    .evaluateAll((clusters) => {
+      const counts = clusters.map((cluster) => {
+        const { left, top, right, bottom } = cluster.getBoundingClientRect();
+        const isOnScreen = left > 0 && top > 0 && right < innerWidth && bottom < innerHeight;
+        return isOnScreen ? Number(cluster.textContent) : 0;
+      });
+      return Math.max(0, ...counts);
+    });
+}
+
 /** Taps the largest cluster until the map zooms no further and lists its properties. */
 export async function openLargestCluster(page: Page) {
   await expect(async () => {
-    const clusters = getMap(page).getByRole('button', { name: /\d+ properties/ });
-    const counts = (await clusters.allTextContents()).map(Number);
-    await clusters.nth(counts.indexOf(Math.max(...counts))).tap({ timeout: 2000 });
+    await getCluster(page, await getLargestClusterCount(page)).tap({ timeout: 2000 });
     await expect(page.getByText(/\d+ properties here/)).toBeVisible({ timeout: 1500 });
   }).toPass();
 }

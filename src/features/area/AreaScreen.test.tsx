@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { ApiError } from '@/api';
 import { createMapFrameStub } from '@/features/map/testing/mapFrameStub';
 import { advanceTime, buildProperty, renderApp } from '@/testing';
+import { pressControl } from '@/testing/interactions';
 
 const properties = [
   buildProperty(),
@@ -11,13 +12,8 @@ const properties = [
 
 async function openArea(options = {}) {
   const services = await renderApp({ properties, ...options });
-  await press(/Search area/);
+  await pressControl(/Search area/);
   return services;
-}
-
-async function press(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 async function search(text) {
@@ -47,7 +43,7 @@ describe('radius', () => {
     act(() => services.setOnline(false));
     await slideTo(5);
 
-    await press('Save area');
+    await pressControl('Save area');
 
     expect(screen.getByText('1 left')).toBeOnTheScreen();
     expect(screen.getByTestId('top-card')).toHaveAccessibleName(/€150,000/);
@@ -57,7 +53,7 @@ describe('radius', () => {
     const services = await openArea();
     await slideTo(5);
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(services.account.area.radiusKm).toBe(20);
   });
@@ -73,9 +69,9 @@ describe('town search', () => {
   it('saves the chosen town and keeps the filters', async () => {
     const services = await openArea({ area: { maxPrice: 200_000 } });
     await search('Bastia');
-    await press(/Bastia/);
+    await pressControl(/Bastia/);
 
-    await press('Save area');
+    await pressControl('Save area');
 
     expect(services.account.area).toMatchObject({ cityCode: '2B033', maxPrice: 200_000 });
   });
@@ -111,7 +107,7 @@ describe('town search', () => {
     await openArea();
     await search('Bas');
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(screen.getByLabelText('Town or postcode')).toHaveDisplayValue('Ajaccio');
   });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { advanceTime, buildProperty, renderApp } from '@/testing';
+import { pressControl } from '@/testing/interactions';
 
 const properties = [
   buildProperty({ price: 150_000 }),
@@ -11,13 +12,8 @@ const properties = [
 
 async function openFilters(area = {}) {
   const services = await renderApp({ properties, area });
-  await press('button', /^Filters/);
+  await pressControl(/^Filters/);
   return services;
-}
-
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 async function typeMaxPrice(text) {
@@ -29,7 +25,7 @@ describe('FiltersSheet', () => {
   it('counts the results before they are applied', async () => {
     const services = await openFilters();
 
-    await press('checkbox', 'House');
+    await pressControl('House', 'checkbox');
 
     expect(screen.getByRole('button', { name: 'Apply · 3 results' })).toBeOnTheScreen();
     expect(services.account.area.propertyTypes).toContain('house');
@@ -37,11 +33,11 @@ describe('FiltersSheet', () => {
 
   it('applies the toggles and the maximum price to the stack', async () => {
     await openFilters();
-    await press('switch', 'Hide under offer');
-    await press('switch', 'Hide renovation needed');
+    await pressControl('Hide under offer', 'switch');
+    await pressControl('Hide renovation needed', 'switch');
     await typeMaxPrice('200 000');
 
-    await press('button', /Apply/);
+    await pressControl(/Apply/);
 
     expect(screen.getByText('1 left')).toBeOnTheScreen();
     expect(screen.getByTestId('top-card')).toHaveAccessibleName(/€150,000/);
@@ -50,7 +46,7 @@ describe('FiltersSheet', () => {
   it('asks for a type when none is selected', async () => {
     await openFilters({ propertyTypes: ['house'] });
 
-    await press('checkbox', 'House');
+    await pressControl('House', 'checkbox');
 
     expect(screen.getByText('Choose at least one property type.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
@@ -61,7 +57,7 @@ describe('FiltersSheet', () => {
     await typeMaxPrice('cheap');
     expect(screen.queryByText(/not an amount/)).toBeNull();
 
-    await press('button', 'Apply');
+    await pressControl('Apply');
 
     expect(screen.getByText(/not an amount/)).toBeOnTheScreen();
     expect(services.account.area.maxPrice).toBe(200_000);
@@ -70,8 +66,8 @@ describe('FiltersSheet', () => {
   it('resets every filter and keeps the radius', async () => {
     const services = await openFilters({ radiusKm: 35, maxPrice: 100_000, hideUnderOffer: true });
 
-    await press('button', 'Reset');
-    await press('button', /Apply/);
+    await pressControl('Reset');
+    await pressControl(/Apply/);
 
     expect(services.account.area).toMatchObject({
       radiusKm: 35,

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { ApiError } from '@/api';
 import { advanceTime, buildProperty, createTestServices, startApp } from '@/testing';
+import { pressControl } from '@/testing/interactions';
 
 import { createMapFrameStub } from './testing/mapFrameStub';
 
@@ -32,11 +33,6 @@ async function renderMap({ reportsReady, arrange = () => {}, ...options } = {}) 
 
 async function navigateTo(path) {
   act(() => router.navigate(path));
-  await advanceTime();
-}
-
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }
 
@@ -72,7 +68,7 @@ describe('pins', () => {
     const { services, getPins } = await renderMap({ properties: buildProperties(5) });
     await navigateTo('/');
     act(() => services.setOnline(false));
-    await press('button', 'Pass');
+    await pressControl('Pass');
 
     await navigateTo('/map');
 
@@ -84,7 +80,7 @@ describe('pins', () => {
     await navigateTo('/');
     const commandCount = page.commands.length;
 
-    await press('button', 'Like');
+    await pressControl('Like');
 
     expect(page.commands).toHaveLength(commandCount);
   });
@@ -108,7 +104,7 @@ describe('pins', () => {
     });
     expect(getPins()).toHaveLength(CACHED_COUNT);
 
-    await press('button', 'Try again');
+    await pressControl('Try again');
 
     expect(getPins()).toHaveLength(5);
   });
@@ -116,7 +112,7 @@ describe('pins', () => {
   it('says what to do when there is no like', async () => {
     await renderMap();
 
-    await press('radio', 'Likes');
+    await pressControl('Likes', 'radio');
 
     expect(screen.getByText('No likes yet')).toBeOnTheScreen();
   });
@@ -129,7 +125,7 @@ describe('callout', () => {
 
     await page.postEvent({ type: 'pinsSelected', pinIds: [properties[4].id] });
     await advanceTime();
-    await press('button', /€104,000/);
+    await pressControl(/€104,000/);
 
     expect(screen).toHavePathname(`/property/${properties[4].id}`);
   });
@@ -182,7 +178,7 @@ describe('list fallback', () => {
     await page.terminateProcess();
     expect(queryFallback()).toBeOnTheScreen();
 
-    await press('button', 'Try again');
+    await pressControl('Try again');
 
     expect(queryFallback()).toBeNull();
   });

@@ -73,7 +73,7 @@ export function MapView({
     const event = JSON.parse(message) as MapEvent;
     if (event.type === 'ready') setLoadCount((count) => count + 1);
     else if (event.type === 'failed') onFailure();
-    else onPinsSelected?.(event.pinIds);
+    else if (event.type === 'pinsSelected') onPinsSelected?.(event.pinIds);
   };
 
   return (

@@ -14,6 +14,13 @@ import { Icon, Text } from '@/ui';
 import { Section } from './Section';
 import { useIsNarrow } from './useIsNarrow';
 
+const RATING_COUNT = 2;
+
+/** Five or six cells take three columns, which fills the second row. */
+function getColumnCount(cellCount: number, isNarrow: boolean): number {
+  return isNarrow || cellCount === 5 || cellCount === 6 ? 3 : 4;
+}
+
 function listFacts(property: Property): Pick<Indicator, 'icon' | 'label'>[] {
   const facts: Pick<Indicator, 'icon' | 'label'>[] = getIndicators(property);
   if (property.needsRenovation) {
@@ -26,17 +33,19 @@ function listFacts(property: Property): Pick<Indicator, 'icon' | 'label'>[] {
 }
 
 export const FactsSection = memo(function FactsSection({ property }: { property: Property }) {
+  const facts = listFacts(property);
+  const columnCount = getColumnCount(facts.length + RATING_COUNT, useIsNarrow());
   return (
     <Section title="The property">
       <View className="flex-row flex-wrap gap-y-4">
-        <Fact label="Energy">
+        <Fact label="Energy" columnCount={columnCount}>
           <RatingLabel kind="energy" rating={property.energyClass} />
         </Fact>
-        <Fact label="GHG">
+        <Fact label="GHG" columnCount={columnCount}>
           <RatingLabel kind="ghg" rating={property.ghgClass} />
         </Fact>
-        {listFacts(property).map(({ icon, label }) => (
-          <Fact key={label} label={label}>
+        {facts.map(({ icon, label }) => (
+          <Fact key={label} label={label} columnCount={columnCount}>
             <Icon name={icon} />
           </Fact>
         ))}
@@ -45,10 +54,13 @@ export const FactsSection = memo(function FactsSection({ property }: { property:
   );
 });
 
-function Fact({ label, children }: PropsWithChildren<{ label: string }>) {
-  const isNarrow = useIsNarrow();
+function Fact({
+  label,
+  columnCount,
+  children,
+}: PropsWithChildren<{ label: string; columnCount: number }>) {
   return (
-    <View className={`items-center gap-1 ${isNarrow ? 'w-1/3' : 'w-1/4'}`}>
+    <View className="items-center gap-1" style={{ width: `${100 / columnCount}%` }}>
       <View className="h-6 justify-center">{children}</View>
       <Text variant="footnote" color="secondary" className="text-center">
         {label}

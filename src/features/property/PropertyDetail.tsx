@@ -1,24 +1,21 @@
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { type TextInput, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
-import type { Property } from '@/api';
+import type { Property, Scenario } from '@/api';
 import { GONE_LABEL } from '@/features/listing';
-import { OfferTools } from '@/features/offer';
-import { computeMetrics, projectEquity, toFinanceInputs } from '@/finance';
+import { computeBasicMetrics, toFinanceInputs } from '@/finance';
 import { selectProfile, useAppSelector } from '@/store';
 import { Notice } from '@/ui';
 
 import { DecisionFooter } from './DecisionFooter';
 import { DetailHeader } from './DetailHeader';
-import { EquitySection } from './equity/EquitySection';
 import { FactsSection } from './FactsSection';
 import { MarketSection } from './figures/MarketSection';
-import { ReturnsSection } from './figures/ReturnsSection';
-import { ScoreSection } from './figures/ScoreSection';
 import { Summary } from './figures/Summary';
 import { NoteSection } from './NoteSection';
+import { OutlookSections } from './OutlookSections';
 import { Hero } from './photos/Hero';
 import { KEYBOARD_BAR_HEIGHT, KeyboardBar } from './scenario/KeyboardBar';
 import { ScenarioBadge } from './scenario/ScenarioBadge';
@@ -36,7 +33,9 @@ export function PropertyDetail({ property }: { property: Property }) {
   const profile = useAppSelector(selectProfile);
   const editor = useScenarioEditor(property);
   const inputs = toFinanceInputs(property, editor.scenario);
-  const metrics = computeMetrics(inputs, profile);
+  const metrics = computeBasicMetrics(inputs, profile);
+  // The sections out of view render just after the screen opens, and just after each keystroke.
+  const deferredScenario = useDeferredValue<Scenario | null>(editor.scenario, null);
 
   const rentInputRef = useRef<TextInput>(null);
   const scrollOffset = useSharedValue(0);
@@ -90,13 +89,13 @@ export function PropertyDetail({ property }: { property: Property }) {
             profile={profile}
           />
           <SectionDivider />
-          <ReturnsSection metrics={metrics} holdYears={profile.holdYears} />
-          <SectionDivider />
-          <EquitySection points={projectEquity(inputs, profile)} />
-          <SectionDivider />
-          <ScoreSection score={metrics.score} inputs={inputs} profile={profile} />
-          <SectionDivider />
-          <OfferTools property={property} inputs={inputs} onUsePrice={editor.setPriceOffered} />
+          {deferredScenario && (
+            <OutlookSections
+              property={property}
+              scenario={deferredScenario}
+              onUsePrice={editor.setPriceOffered}
+            />
+          )}
           <SectionDivider />
           <NoteSection propertyId={property.id} />
           <SectionDivider />

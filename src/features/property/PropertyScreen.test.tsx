@@ -20,6 +20,7 @@ test('a cached card opens before its request returns', async () => {
   jest.spyOn(services.api, 'getProperty').mockImplementation(createPendingResponse);
 
   act(() => router.navigate(`/property/${property.id}`));
+  await advanceTime(0);
 
   expect(screen.getByRole('heading', { name: 'Why it scores 50' })).toBeOnTheScreen();
 });

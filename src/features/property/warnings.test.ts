@@ -1,5 +1,6 @@
-import { listWarnings } from './warnings';
 import { buildProperty } from '@/testing';
+
+import { listWarnings } from './warnings';
 
 const TODAY = new Date('2026-06-15T12:00:00Z');
 

@@ -24,7 +24,7 @@ export function FigureTiles({ figures }: { figures: Figure[] }) {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          className={`min-h-[70px] flex-1 items-center justify-center gap-0.5 rounded-control px-1 py-2 ${index === 0 ? 'bg-accent-tint' : 'bg-inset'}`}
+          className={`min-h-[70px] flex-1 items-center gap-0.5 rounded-control px-0.5 py-3 ${index === 0 ? 'bg-accent-tint' : 'bg-inset'}`}
         >
           <Text
             variant={isCompact ? 'heading' : 'headline'}
@@ -35,7 +35,12 @@ export function FigureTiles({ figures }: { figures: Figure[] }) {
           >
             {value}
           </Text>
-          <Text variant="caption" color={index === 0 ? 'accent' : 'muted'} className="text-center">
+          <Text
+            variant={isNarrow ? 'micro' : 'caption'}
+            weight="regular"
+            color={index === 0 ? 'accent' : 'muted'}
+            className="text-center"
+          >
             {label}
           </Text>
         </View>

@@ -76,7 +76,7 @@ export function MarketSection({ property, price, marketGapPct }: MarketSectionPr
       </View>
       {marketGapPct !== null && <MarketScale gapPct={marketGapPct} markerColor={gapColor} />}
       <View className="-mb-3 min-h-11 flex-row items-center justify-between gap-2">
-        <Text variant="footnote" color="muted" className="flex-1">
+        <Text variant="caption" color="muted" className="flex-1">
           {obstacle ?? describeSample(property)}
         </Text>
         <DefinitionsButton title={TITLE} definitions={MARKET_DEFINITIONS} />

@@ -40,7 +40,7 @@ export function Summary({ property, inputs, metrics, isRentEstimated, onEnterRen
         <ScoreBadge score={metrics.score} size="large" />
       </View>
       {inputs.monthlyRent === null ? (
-        <RentPrompt onPress={onEnterRent} />
+        !property.saleRestriction && <RentPrompt onPress={onEnterRent} />
       ) : (
         <FigureTiles
           figures={[

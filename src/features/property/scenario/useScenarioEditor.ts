@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { EMPTY_SCENARIO, type Property, type Scenario } from '@/api';
@@ -39,8 +39,14 @@ export function useScenarioEditor(property: Property): ScenarioEditor {
   const savedScenario = useAppSelector((state) => selectScenario(state, property.id));
   const [drafts, setDrafts] = useState<Drafts>({});
   const [activeName, setActiveName] = useState<FieldName | null>(null);
-  const { overrides, errors } = parseDrafts(property, drafts, activeName);
-  const scenario = { ...(savedScenario ?? EMPTY_SCENARIO), ...overrides };
+  const { overrides, errors } = useMemo(
+    () => parseDrafts(property, drafts, activeName),
+    [property, drafts, activeName],
+  );
+  const scenario = useMemo(
+    () => ({ ...(savedScenario ?? EMPTY_SCENARIO), ...overrides }),
+    [savedScenario, overrides],
+  );
   const hasOverrides = FIELD_NAMES.some((name) => scenario[name] !== null);
 
   const getValue = (name: FieldName) => scenario[name] ?? getDefaultValue(property, name);
@@ -50,6 +56,15 @@ export function useScenarioEditor(property: Property): ScenarioEditor {
     setActiveName(null);
   };
   useOnTypingStop(drafts, stopTyping);
+
+  const setPriceOffered = useCallback(
+    (price: number) => {
+      const priceOffered = toOverride(property, 'priceOffered', price);
+      dispatch(saveScenario(property.id, { priceOffered }));
+      setDrafts((current) => omitDraft(current, 'priceOffered'));
+    },
+    [dispatch, property],
+  );
 
   return {
     scenario,
@@ -74,10 +89,7 @@ export function useScenarioEditor(property: Property): ScenarioEditor {
         setDrafts((current) => omitDraft(current, name));
       }
     },
-    setPriceOffered: (price) => {
-      saveChanges({ priceOffered: toOverride(property, 'priceOffered', price) });
-      setDrafts((current) => omitDraft(current, 'priceOffered'));
-    },
+    setPriceOffered,
     replaceScenario: (replacement) => {
       saveChanges(replacement);
       setDrafts({});

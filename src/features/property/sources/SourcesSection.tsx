@@ -6,14 +6,14 @@ import { DATA_CREDITS, DISCLAIMER_SUMMARY } from '@/features/legal';
 import { Button, Icon, Text } from '@/ui';
 
 import { Section } from '../Section';
-import { describeLastSeen, getPlatformName, getWebUrl, sortByLastSeen } from './sources';
+import { describeLastSeen, getPlatformName, getWebUrl, listSources } from './sources';
 import { useOpenListing } from './useOpenListing';
 
 export const SourcesSection = memo(function SourcesSection(props: { sourceRefs: SourceRef[] }) {
   return (
     <Section title="Sources">
       <View className="gap-4">
-        {sortByLastSeen(props.sourceRefs).map((sourceRef) => (
+        {listSources(props.sourceRefs).map((sourceRef) => (
           <Source key={`${sourceRef.platform}:${sourceRef.externalId}`} sourceRef={sourceRef} />
         ))}
         <View className="flex-row gap-2">

@@ -1,4 +1,4 @@
-import { describeLastSeen, findMainUrl, getPlatformName, getWebUrl } from './sources';
+import { describeLastSeen, findMainUrl, getPlatformName, getWebUrl, listSources } from './sources';
 
 test.each([
   ['bienici', 'Bien’ici'],
@@ -30,4 +30,11 @@ test('the main URL is that of the most recently seen listing that has one', () =
   ];
 
   expect(findMainUrl(sourceRefs)).toBe('https://example.com/recent');
+});
+
+test('repeated listings of one platform without a URL appear once', () => {
+  const older = { platform: 'agency', url: null, lastSeenAt: '2026-06-01T00:00:00Z' };
+  const newer = { ...older, lastSeenAt: '2026-06-10T00:00:00Z' };
+
+  expect(listSources([older, newer])).toEqual([newer]);
 });

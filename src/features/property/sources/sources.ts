@@ -24,13 +24,21 @@ export function getWebUrl({ url }: SourceRef): string | null {
   return url !== null && /^https?:\/\//i.test(url) ? url : null;
 }
 
-/** The most recently seen listing comes first, as it is the likeliest to be online still. */
-export function sortByLastSeen(sourceRefs: SourceRef[]): SourceRef[] {
-  return [...sourceRefs].sort((a, b) => Date.parse(b.lastSeenAt) - Date.parse(a.lastSeenAt));
+/**
+ * The most recently seen listing comes first, as it is the likeliest to be online still. Listings
+ * that would read the same, with one platform and one URL or none, appear once.
+ */
+export function listSources(sourceRefs: SourceRef[]): SourceRef[] {
+  return [...sourceRefs]
+    .sort((a, b) => Date.parse(b.lastSeenAt) - Date.parse(a.lastSeenAt))
+    .filter(
+      ({ platform, url }, index, sorted) =>
+        index === sorted.findIndex((other) => other.platform === platform && other.url === url),
+    );
 }
 
 export function findMainUrl(sourceRefs: SourceRef[]): string | undefined {
-  return sortByLastSeen(sourceRefs)
+  return listSources(sourceRefs)
     .map(getWebUrl)
     .find((url) => url !== null);
 }

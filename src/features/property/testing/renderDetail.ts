@@ -29,3 +29,8 @@ export function enterFigure(label, text) {
   fireEvent.changeText(getField(label), text);
   fireEvent(getField(label), 'blur');
 }
+
+/** Gives the field each of `texts` in turn, as successive keystrokes do. */
+export function typeTexts(label, texts) {
+  texts.forEach((text) => fireEvent.changeText(getField(label), text));
+}

@@ -18,7 +18,6 @@ interface SliderProps {
   maximum: number;
   step: number;
   onChange: (value: number) => void;
-  onRelease?: (value: number) => void;
 }
 
 export function Slider(props: SliderProps) {
@@ -35,7 +34,6 @@ export function Slider(props: SliderProps) {
       maximumValue={props.maximum}
       step={props.step}
       onValueChange={props.onChange}
-      onSlidingComplete={props.onRelease}
       tapToSeek
       thumbImage={THUMB_IMAGES[scheme] as ImageURISource}
       thumbSize={28}

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import type { Property } from '@/api';
+import type { Property, Scenario } from '@/api';
 import type { BasicMetrics } from '@/finance';
 import { formatEuros, formatPercent, formatSignedEuros } from '@/lib/format';
 import { DISABLED_OPACITY } from '@/theme';
@@ -14,11 +14,13 @@ import { describeMissingFigures, describeProperty, GONE_LABEL } from './wording'
 
 interface PropertyRowProps extends PropsWithChildren {
   property: Property;
+  scenario: Scenario | null;
+  /** With `scenario` applied. */
   metrics: BasicMetrics;
 }
 
 /** The content of a list row or a map callout. `children` are further small badges. */
-export function PropertyRow({ property, metrics, children }: PropertyRowProps) {
+export function PropertyRow({ property, scenario, metrics, children }: PropertyRowProps) {
   const isGone = property.status === 'gone';
   const color = isGone ? 'muted' : 'primary';
   return (
@@ -55,11 +57,22 @@ export function PropertyRow({ property, metrics, children }: PropertyRowProps) {
           ) : (
             <MarketGapBadge property={property} marketGapPct={metrics.marketGapPct} size="small" />
           )}
+          {scenario && <ScenarioBadge priceOffered={scenario.priceOffered} />}
+          {!isGone && property.underOffer && (
+            <Badge label="Under offer" icon="time-outline" size="small" />
+          )}
           {children}
         </View>
       </View>
     </View>
   );
+}
+
+/** The row shows the asking price, so the badge names the price that its figures rest on. */
+function ScenarioBadge({ priceOffered }: Pick<Scenario, 'priceOffered'>) {
+  const label =
+    priceOffered === null ? 'Your figures' : `Your figures at ${formatEuros(priceOffered)}`;
+  return <Badge label={label} icon="pencil" tone="accent" size="small" />;
 }
 
 function Figure(props: { value: string; unit: string; color: 'primary' | 'muted' }) {

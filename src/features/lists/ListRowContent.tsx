@@ -12,7 +12,7 @@ export function ListRowContent({ item, listName }: { item: ListItem; listName: L
   const latestCut = isActive ? findPriceCut(property.previousPrice, property.price) : null;
 
   return (
-    <PropertyRow property={property} metrics={metrics}>
+    <PropertyRow property={property} scenario={scenario} metrics={metrics}>
       {cutSinceDecision ? (
         <Badge
           label={`${formatSignedPercent(cutSinceDecision.changePct)} since you ${DECISION_VERBS[listName]}`}
@@ -23,10 +23,6 @@ export function ListRowContent({ item, listName }: { item: ListItem; listName: L
       ) : (
         latestCut && <PriceCutBadge priceCut={latestCut} size="small" />
       )}
-      {isActive && property.underOffer && (
-        <Badge label="Under offer" icon="time-outline" size="small" />
-      )}
-      {scenario && <Badge label="Your figures" icon="pencil" tone="accent" size="small" />}
       {isPending && <Badge label="Pending" icon="cloud-upload-outline" size="small" />}
     </PropertyRow>
   );

@@ -93,6 +93,12 @@ describe('a row', () => {
     expect(screen.getByText('Your figures')).toBeOnTheScreen();
   });
 
+  test('names the price offered beside the asking price', async () => {
+    const property = buildProperty();
+    await renderLikes([property], { scenarios: { [property.id]: { priceOffered: 130_000 } } });
+    expect(screen.getByText('Your figures at €130,000')).toBeOnTheScreen();
+  });
+
   test('follows a change of profile', async () => {
     const services = await renderLikes([buildProperty()]);
     services.account.profile = {

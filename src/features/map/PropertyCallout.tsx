@@ -27,9 +27,7 @@ export function PropertyCallout({ propertyId }: { propertyId: string }) {
       pressedScale={0.985}
       onPress={() => openDetail(propertyId)}
     >
-      <PropertyRow property={property} metrics={metrics}>
-        {scenario && <Badge label="Your figures" icon="pencil" tone="accent" size="small" />}
-        {property.underOffer && <Badge label="Under offer" icon="time-outline" size="small" />}
+      <PropertyRow property={property} scenario={scenario} metrics={metrics}>
         {property.isPositionApproximate && (
           <Badge label="Approximate location" icon="location-outline" size="small" />
         )}

@@ -11,14 +11,12 @@ import {
 } from './support';
 
 async function readCashFlows(page: Page) {
-  const rows = await page
-    .getByTestId('list-row')
-    .evaluateAll((elements) =>
-      elements.map((element) => ({
-        name: element.ariaLabel!,
-        top: element.getBoundingClientRect().top,
-      })),
-    );
+  const rows = await page.getByTestId('list-row').evaluateAll((elements) =>
+    elements.map((element) => ({
+      name: element.ariaLabel!,
+      top: element.getBoundingClientRect().top,
+    })),
+  );
   // The list recycles its rows, so their order on screen is not their order in the document.
   return rows
     .sort((upper, lower) => upper.top - lower.top)

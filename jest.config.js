@@ -23,6 +23,9 @@ function createPlatformProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.tsx'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/src/testing/emptyModule.ts',
+      // Metro takes this source; Jest would take a build whose callbacks are not worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@assets/(.*)$': '<rootDir>/assets/$1',
     },

@@ -2,10 +2,8 @@ import type { Page, Route } from '@playwright/test';
 
 import type { Property } from '../../src/api';
 import { API_URL, captureScreen, expect, test as base } from '../support';
-import { findApartment, getField, getSection } from '../support/detail';
+import { BASTIA, findApartment, getField, getSection } from '../support/detail';
 
-/** Outside the default area, so that the stack does not cache the unaltered property. */
-const BASTIA = '2B033';
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 const HEADER_CLEARANCE = 110;
 

@@ -2,6 +2,9 @@ import type { APIRequestContext, Page } from '@playwright/test';
 
 import type { Property } from '../../src/api';
 
+/** Outside the default area, so the stack caches none of its properties. */
+export const BASTIA = '2B033';
+
 /** The best-ranked apartment at the centre of a municipality. */
 export async function findApartment(api: APIRequestContext, cityCode: string): Promise<Property> {
   const response = await api.get('/stack', {
@@ -9,6 +12,10 @@ export async function findApartment(api: APIRequestContext, cityCode: string): P
   });
   const { items } = await response.json();
   return items.find((property: Property) => property.cityCode === cityCode);
+}
+
+export async function findSamplePath(api: APIRequestContext) {
+  return `/property/${(await findApartment(api, BASTIA)).id}`;
 }
 
 export function getSection(page: Page, title: string | RegExp) {

@@ -1,25 +1,21 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { CarouselRef } from 'react-native-reanimated-carousel';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import type { Property } from '@/api';
 import { PropertyPhoto } from '@/features/listing';
-import { fixedColors, ThemeScope } from '@/theme';
+import { fixedColors } from '@/theme';
 import { IconButton } from '@/ui';
 
 import { PhotoPager } from './PhotoPager';
 import { PhotoCounter } from './PhotoPosition';
 import { ZoomableView } from './ZoomableView';
 
-const CONTROLS_STYLE = {
-  flex: 1,
-  alignItems: 'flex-start',
-  justifyContent: 'space-between',
-  padding: 8,
-} as const;
+const TOP_CONTROLS_STYLE = { position: 'absolute', top: 4, left: 8 } as const;
+const BOTTOM_CONTROLS_STYLE = { position: 'absolute', bottom: 16, alignSelf: 'center' } as const;
 
 interface PhotoViewerProps {
   property: Property;
@@ -47,7 +43,7 @@ export function PhotoViewer({ property, initialIndex, onClose }: PhotoViewerProp
       <StatusBar style="light" />
       {/* A modal is a separate window, with a gesture root and safe area of its own. */}
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: fixedColors.photoViewer }}>
-        <ThemeScope scheme="dark">
+        <SafeAreaProvider>
           <PhotoPager
             ref={pagerRef}
             photos={property.photos}
@@ -61,31 +57,31 @@ export function PhotoViewer({ property, initialIndex, onClose }: PhotoViewerProp
               </ZoomableView>
             )}
           />
-          <SafeAreaProvider pointerEvents="box-none" style={StyleSheet.absoluteFill}>
-            <SafeAreaView pointerEvents="box-none" style={CONTROLS_STYLE}>
-              <IconButton icon="close" label="Close photos" variant="photo" onPress={closeViewer} />
-              {photoCount > 1 && (
-                <View className="mb-3 flex-row items-center gap-3 self-center">
-                  <IconButton
-                    icon="chevron-back"
-                    label="Previous photo"
-                    variant="photo"
-                    disabled={isZoomed || index === 0}
-                    onPress={() => pagerRef.current?.prev()}
-                  />
-                  <PhotoCounter index={index} photoCount={photoCount} />
-                  <IconButton
-                    icon="chevron-forward"
-                    label="Next photo"
-                    variant="photo"
-                    disabled={isZoomed || index === photoCount - 1}
-                    onPress={() => pagerRef.current?.next()}
-                  />
-                </View>
-              )}
+          <SafeAreaView edges={['top']} style={TOP_CONTROLS_STYLE}>
+            <IconButton icon="close" label="Close photos" variant="photo" onPress={closeViewer} />
+          </SafeAreaView>
+          {photoCount > 1 && (
+            <SafeAreaView edges={['bottom']} style={BOTTOM_CONTROLS_STYLE}>
+              <View className="flex-row items-center gap-3">
+                <IconButton
+                  icon="chevron-back"
+                  label="Previous photo"
+                  variant="photo"
+                  disabled={isZoomed || index === 0}
+                  onPress={() => pagerRef.current?.prev()}
+                />
+                <PhotoCounter index={index} photoCount={photoCount} />
+                <IconButton
+                  icon="chevron-forward"
+                  label="Next photo"
+                  variant="photo"
+                  disabled={isZoomed || index === photoCount - 1}
+                  onPress={() => pagerRef.current?.next()}
+                />
+              </View>
             </SafeAreaView>
-          </SafeAreaProvider>
-        </ThemeScope>
+          )}
+        </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
   );

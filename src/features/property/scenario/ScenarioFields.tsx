@@ -1,4 +1,4 @@
-import { type RefObject, useRef } from 'react';
+import { memo, type RefObject, useRef } from 'react';
 import { Pressable, type TextInput, View } from 'react-native';
 
 import { EMPTY_SCENARIO } from '@/api';
@@ -7,7 +7,7 @@ import { Icon, Text, TextButton, TextField, useShowToast } from '@/ui';
 import { useIsNarrow } from '../useIsNarrow';
 import { FIELD_NAMES, type FieldName, FIELDS } from './fields';
 import { OriginTag } from './OriginTag';
-import type { ScenarioEditor } from './useScenarioEditor';
+import type { FieldState, ScenarioEditor } from './useScenarioEditor';
 
 type InputRef = RefObject<TextInput | null>;
 
@@ -35,7 +35,9 @@ export function ScenarioFields({ editor, rentInputRef }: ScenarioFieldsProps) {
         <View key={name} className={cellClassName}>
           <ScenarioField
             name={name}
-            editor={editor}
+            {...editor.getField(name)}
+            onChangeText={editor.changeText}
+            onBlur={editor.finishEditing}
             ref={name === 'monthlyRent' ? rentInputRef : undefined}
           />
         </View>
@@ -49,17 +51,18 @@ export function ScenarioFields({ editor, rentInputRef }: ScenarioFieldsProps) {
   );
 }
 
-interface ScenarioFieldProps {
+interface ScenarioFieldProps extends FieldState {
   name: FieldName;
-  editor: ScenarioEditor;
+  onChangeText: ScenarioEditor['changeText'];
+  onBlur: ScenarioEditor['finishEditing'];
   ref?: InputRef;
 }
 
-function ScenarioField({ name, editor, ref }: ScenarioFieldProps) {
+const ScenarioField = memo(function ScenarioField(props: ScenarioFieldProps) {
+  const { name, text, error, origin, onChangeText, onBlur, ref } = props;
   const ownRef = useRef<TextInput>(null);
   const inputRef = ref ?? ownRef;
   const { label, unit } = FIELDS[name];
-  const { text, error, origin } = editor.getField(name);
   return (
     <TextField
       ref={inputRef}
@@ -92,8 +95,8 @@ function ScenarioField({ name, editor, ref }: ScenarioFieldProps) {
       autoCorrect={false}
       selectTextOnFocus
       style={{ fontVariant: ['tabular-nums'] }}
-      onChangeText={(newText) => editor.changeText(name, newText)}
-      onBlur={() => editor.finishEditing(name)}
+      onChangeText={(newText) => onChangeText(name, newText)}
+      onBlur={() => onBlur(name, text)}
     />
   );
-}
+});

@@ -6,12 +6,19 @@ import { formatNumberEntry } from '@/lib/parseNumber';
 import { saveScenario, selectScenario, useAppDispatch, useAppSelector } from '@/store';
 
 import { type Drafts, omitDraft, parseDrafts } from './drafts';
-import { FIELD_NAMES, type FieldName, getDefaultValue, getOrigin, toOverride } from './fields';
+import {
+  FIELD_NAMES,
+  type FieldName,
+  getDefaultValue,
+  getOrigin,
+  parseField,
+  toOverride,
+} from './fields';
 import type { FigureOrigin } from './OriginTag';
 
 const TYPING_PAUSE_MS = 2000;
 
-interface FieldState {
+export interface FieldState {
   text: string;
   error: string | undefined;
   origin: FigureOrigin | undefined;
@@ -24,7 +31,7 @@ export interface ScenarioEditor {
   canReset: boolean;
   getField: (name: FieldName) => FieldState;
   changeText: (name: FieldName, text: string) => void;
-  finishEditing: (name: FieldName) => void;
+  finishEditing: (name: FieldName, text: string) => void;
   setPriceOffered: (price: number) => void;
   /** Saves `scenario` in place of the current one, and drops the drafts. */
   replaceScenario: (scenario: Scenario) => void;
@@ -36,34 +43,53 @@ export interface ScenarioEditor {
  */
 export function useScenarioEditor(property: Property): ScenarioEditor {
   const dispatch = useAppDispatch();
-  const savedScenario = useAppSelector((state) => selectScenario(state, property.id));
+  const savedScenario = useAppSelector(
+    (state) => selectScenario(state, property.id) ?? EMPTY_SCENARIO,
+  );
   const [drafts, setDrafts] = useState<Drafts>({});
   const [activeName, setActiveName] = useState<FieldName | null>(null);
   const { overrides, errors } = useMemo(
     () => parseDrafts(property, drafts, activeName),
     [property, drafts, activeName],
   );
-  const scenario = useMemo(
-    () => ({ ...(savedScenario ?? EMPTY_SCENARIO), ...overrides }),
-    [savedScenario, overrides],
-  );
+  const scenario = useMemo(() => ({ ...savedScenario, ...overrides }), [savedScenario, overrides]);
   const hasOverrides = FIELD_NAMES.some((name) => scenario[name] !== null);
 
-  const getValue = (name: FieldName) => scenario[name] ?? getDefaultValue(property, name);
-  const saveChanges = (changes: Partial<Scenario>) => dispatch(saveScenario(property.id, changes));
-  const stopTyping = () => {
-    saveChanges(overrides);
+  useOnTypingStop(drafts, () => {
+    dispatch(saveScenario(property.id, overrides));
     setActiveName(null);
-  };
-  useOnTypingStop(drafts, stopTyping);
+  });
 
-  const setPriceOffered = useCallback(
-    (price: number) => {
-      const priceOffered = toOverride(property, 'priceOffered', price);
-      dispatch(saveScenario(property.id, { priceOffered }));
-      setDrafts((current) => omitDraft(current, 'priceOffered'));
+  // Stable callbacks let a keystroke skip the other fields and the deferred sections.
+  const saveValue = useCallback(
+    (name: FieldName, value: number) => {
+      dispatch(saveScenario(property.id, { [name]: toOverride(property, name, value) }));
+      setDrafts((current) => omitDraft(current, name));
     },
     [dispatch, property],
+  );
+  const setPriceOffered = useCallback(
+    (price: number) => saveValue('priceOffered', price),
+    [saveValue],
+  );
+  const changeText = useCallback((name: FieldName, text: string) => {
+    setDrafts((current) => ({ ...current, [name]: text }));
+    setActiveName(name);
+  }, []);
+  const finishEditing = useCallback(
+    (name: FieldName, text: string) => {
+      const parsed = parseField(name, text);
+      setActiveName(null);
+      if (parsed.isValid) {
+        saveValue(name, parsed.value);
+      } else if (
+        parsed.cause === 'empty' &&
+        getOrigin(property, savedScenario, name) === 'unknown'
+      ) {
+        setDrafts((current) => omitDraft(current, name));
+      }
+    },
+    [property, savedScenario, saveValue],
   );
 
   return {
@@ -71,27 +97,18 @@ export function useScenarioEditor(property: Property): ScenarioEditor {
     hasOverrides,
     canReset: hasOverrides || Object.keys(errors).length > 0,
     getField: (name) => {
-      const value = getValue(name);
+      const value = scenario[name] ?? getDefaultValue(property, name);
       return {
         text: drafts[name] ?? (value === null ? '' : formatNumberEntry(value, 'euros')),
         error: errors[name],
         origin: getOrigin(property, scenario, name),
       };
     },
-    changeText: (name, text) => {
-      setDrafts((current) => ({ ...current, [name]: text }));
-      setActiveName(name);
-    },
-    finishEditing: (name) => {
-      stopTyping();
-      const isLeftUnknown = drafts[name] === '' && getValue(name) === null;
-      if (name in overrides || isLeftUnknown) {
-        setDrafts((current) => omitDraft(current, name));
-      }
-    },
+    changeText,
+    finishEditing,
     setPriceOffered,
     replaceScenario: (replacement) => {
-      saveChanges(replacement);
+      dispatch(saveScenario(property.id, replacement));
       setDrafts({});
     },
   };

@@ -48,7 +48,6 @@ export { type ListSort, type OfferPreference, preferencesChanged } from './slice
 export { decide, undoDecision } from './thunks/decisions';
 export {
   completeOnboarding,
-  resetScenario,
   saveArea,
   saveNote,
   saveProfile,

@@ -1,7 +1,7 @@
 import { DEFAULT_AREA, DEFAULT_PROFILE, EMPTY_SCENARIO } from '@/api';
 
 import { decide } from './decisions';
-import { resetScenario, saveArea, saveNote, saveProfile, saveScenario } from './edits';
+import { saveArea, saveNote, saveProfile, saveScenario } from './edits';
 import { buildProperty, buildRankedProperties } from '../../../dev/in-memory';
 import { selectCanUndo } from '../selectors/basic';
 import { selectNote, selectPendingCount, selectScenario } from '../selectors/records';
@@ -76,7 +76,7 @@ test('resetting a scenario keeps the note', () => {
   const { dispatch, select, ids } = setUpStore([buildProperty()]);
   dispatch(saveScenario(ids[0], { monthlyRent: 900 }));
   dispatch(saveNote(ids[0], 'South-facing'));
-  dispatch(resetScenario(ids[0]));
+  dispatch(saveScenario(ids[0], EMPTY_SCENARIO));
 
   expect(select(selectScenario, ids[0])).toBeNull();
   expect(select(selectNote, ids[0])).toBe('South-facing');

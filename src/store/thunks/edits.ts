@@ -51,9 +51,6 @@ export const saveScenario =
     dispatch(queueEdit({ kind: 'scenario', subjectId: propertyId, values }));
   };
 
-export const resetScenario = (propertyId: string): AppThunk =>
-  saveScenario(propertyId, EMPTY_SCENARIO);
-
 /** NUL, or half of an emoji that a length limit cut: the server would refuse the whole note. */
 const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
 

@@ -9,7 +9,7 @@ function findRoundStep(minimumStep: number): number {
   return (multiplier ?? 10) * magnitude;
 }
 
-export interface AmountAxis {
+interface AmountAxis {
   minimum: number;
   maximum: number;
   ticks: number[];

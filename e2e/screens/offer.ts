@@ -94,6 +94,6 @@ test('similar sales without an answer', async ({ page, context, api, openApp }) 
   await sheet.getByRole('button', { name: 'Try again' }).waitFor();
   await captureScreen(page, 'offer-similar-sales-timeout');
   await context.setOffline(true);
-  await expect(sheet).toContainText('You’re offline');
+  await expect(sheet).toContainText('You are offline');
   await captureScreen(page, 'offer-similar-sales-offline');
 });

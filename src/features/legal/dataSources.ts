@@ -1,10 +1,11 @@
 import type { LegalSection } from './types';
 
 /** The publisher requires this exact wording. */
-const RENT_CREDIT = 'Estimations ANIL, à partir des données du Groupe SeLoger et de leboncoin';
+const RENT_CREDIT =
+  '«\u00a0Estimations ANIL, à partir des données du Groupe SeLoger et de leboncoin\u00a0»';
 
 /** The credits of the data behind a property's figures. */
-export const DATA_CREDITS = `Sales: DVF (DGFiP, Etalab). Rents: « ${RENT_CREDIT} ». Tax rates: DGFiP.`;
+export const DATA_CREDITS = `Sales: DVF (DGFiP, Etalab). Rents: ${RENT_CREDIT}. Tax rates: DGFiP.`;
 
 export const DATA_SOURCE_SECTIONS: LegalSection[] = [
   {
@@ -24,7 +25,7 @@ export const DATA_SOURCE_SECTIONS: LegalSection[] = [
   {
     icon: 'key-outline',
     title: 'Rents',
-    paragraphs: [`Carte des loyers: « ${RENT_CREDIT} ».`],
+    paragraphs: [`Carte des loyers: ${RENT_CREDIT}.`],
   },
   {
     icon: 'receipt-outline',

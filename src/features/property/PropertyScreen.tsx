@@ -31,7 +31,7 @@ export function PropertyScreen({ propertyId }: { propertyId: string }) {
         />
       ) : (
         <ErrorState
-          title={isOnline ? 'Couldn’t load this property' : 'You’re offline'}
+          title={isOnline ? 'Couldn’t load this property' : 'You are offline'}
           message={isOnline ? getErrorMessage(error) : OFFLINE_MESSAGE}
           onRetry={retry}
         />

@@ -39,7 +39,7 @@ export function SimilarSalesTool({ property, price }: SimilarSalesToolProps) {
         <Notice
           tone="warning"
           icon="cloud-offline-outline"
-          title="You’re offline."
+          title="You are offline."
           message="Similar sales will load once you reconnect, then stay on this phone."
         />
       </ToolRow>

@@ -10,7 +10,7 @@ const MAX_ROAD_ZOOM = 10;
 /** How far outside a tile a shape can lie and still paint inside it. */
 export const PAINT_MARGIN_PX = 48;
 
-export interface TileCanvas {
+interface TileCanvas {
   context: CanvasRenderingContext2D;
   palette: Palette;
   zoom: number;

@@ -1,6 +1,6 @@
 import type { ErrorCode, ErrorResponse } from './types';
 
-export type ApiErrorKind =
+type ApiErrorKind =
   /** No response arrived. */
   | 'network'
   | 'timeout'

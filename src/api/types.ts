@@ -26,7 +26,6 @@ export type AccountExport = Schemas['AccountExport'];
 
 export type City = Schemas['City'];
 export type Property = Schemas['Property'];
-export type Market = Schemas['PropertyMarket'];
 export type SourceRef = Schemas['SourceRef'];
 export type ComparableSale = Schemas['ComparableSale'];
 export type ComparableSales = Omit<Schemas['ComparableSalePage'], 'nextCursor'>;

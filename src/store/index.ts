@@ -2,9 +2,8 @@
  * What screens read and edit. Every action here is synchronous, is stored before it returns and
  * works offline; `@/sync` sends it to the server afterwards.
  */
-export type { AppDispatch, AppStore } from './createAppStore';
+export type { AppStore } from './createAppStore';
 export { useAppDispatch, useAppSelector } from './hooks';
-export { matchesArea } from './matchesArea';
 export type { RootState } from './rootReducer';
 
 export {

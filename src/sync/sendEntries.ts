@@ -12,7 +12,7 @@ import {
 /** The entries of one request: several decisions, or one entry of another kind. */
 export type Batch = [QueueEntry, ...QueueEntry[]];
 
-export interface BatchResult {
+interface BatchResult {
   /** The winning records, where the response carries them. */
   records: SyncedRecord[];
   unknownPropertyIds: string[];

@@ -2,7 +2,7 @@ import type { Property, SaleRestriction } from '@/api';
 import { SALE_RESTRICTION_LABELS } from '@/features/listing';
 import { findLettingBan, isRentFrozen, LETTING_RULES_YEAR } from '@/finance';
 
-export interface Warning {
+interface Warning {
   title: string;
   message: string;
 }

@@ -1,7 +1,7 @@
 export type SwipeDecision = 'like' | 'pass';
-export type SwipeOutcome = SwipeDecision | 'undo' | 'cancel';
+type SwipeOutcome = SwipeDecision | 'undo' | 'cancel';
 
-export interface Drag {
+interface Drag {
   translationX: number;
   translationY: number;
   velocityX: number;

@@ -1,6 +1,7 @@
 """Assembles the API. Each entry point passes in its own mail sender and ID token verifier."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
@@ -109,6 +110,8 @@ def create_app(
 
 @asynccontextmanager
 async def _run_background_work(app: FastAPI) -> AsyncIterator[None]:
+    # Otherwise each full collection scans the imported libraries, and stalls every request.
+    gc.freeze()
     listener = asyncio.create_task(app.state.event_hub.listen_forever())
     yield
     listener.cancel()

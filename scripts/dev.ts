@@ -21,7 +21,7 @@ const serverCommand = {
   cwd: 'server',
 };
 const appCommand = {
-  command: 'expo start dev',
+  command: 'expo start dev --dev-client',
   env: { EXPO_PUBLIC_API_URL: isInMemory ? '' : `http://${apiHost}:${apiPort}` },
 };
 

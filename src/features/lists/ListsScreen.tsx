@@ -108,8 +108,7 @@ export function ListsScreen() {
         )}
       </View>
       <PropertyList
-        // Another list or order starts from its top.
-        key={[listName, sort.key, sort.direction, showsOnlyCuts].join()}
+        viewKey={[listName, sort.key, sort.direction, showsOnlyCuts].join()}
         items={showsOnlyCuts ? cutItems : sortedItems}
         renderItem={renderRow}
         emptyContent={<ListPlaceholder listName={listName} />}

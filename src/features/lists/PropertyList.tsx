@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { type ListItem, useAppDispatch } from '@/store';
@@ -11,16 +11,21 @@ import { COMPARE_BUTTON_HEIGHT } from './useCompareSelection';
 
 interface PropertyListProps {
   items: ListItem[];
+  /** Names the list and its order. When it changes, the list returns to its top. */
+  viewKey: string;
   renderItem: ListRenderItem<ListItem>;
   emptyContent: ReactElement;
 }
 
 /** Mounts only the visible rows, refreshes on a pull, and fades out behind the tab bar. */
-export function PropertyList({ items, renderItem, emptyContent }: PropertyListProps) {
+export function PropertyList({ items, viewKey, renderItem, emptyContent }: PropertyListProps) {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const clearance = useTabBarClearance();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [viewKey]);
 
   async function handleRefresh() {
     setIsRefreshing(true);
@@ -31,6 +36,7 @@ export function PropertyList({ items, renderItem, emptyContent }: PropertyListPr
   return (
     <View className="flex-1">
       <FlashList
+        ref={listRef}
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => item.property.id}

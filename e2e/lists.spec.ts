@@ -84,3 +84,22 @@ test('a passed property whose price falls is flagged and counted on the tab', as
   await expect(page.getByTestId('list-row')).toContainText('−10 % since you passed');
   await expect(page.getByRole('tab', { name: 'Lists, 1 price cut' })).toBeVisible();
 });
+
+test('a long list under Detail keeps only its visible rows mounted', async ({
+  page,
+  api,
+  openApp,
+}) => {
+  const { items } = await (await api.get('/stack/pins?cityCode=2A004&radiusKm=20')).json();
+  await postDecisions(
+    api,
+    items.slice(0, 100).map(({ id }) => ({ propertyId: id, value: 'like' })),
+  );
+  await openApp('/lists');
+  await expect(page.getByText('100 properties')).toBeVisible();
+
+  await page.getByTestId('list-row').first().tap();
+
+  await expect(page.getByRole('heading', { name: 'Before you offer' })).toBeAttached();
+  expect(await page.getByTestId('list-row').count()).toBeLessThan(30);
+});

@@ -47,7 +47,7 @@ export function PhotoPlaceholder({ type, isThumbnail }: PhotoPlaceholderProps) {
           <Icon name={PROPERTY_TYPE_ICONS[type]} size={28} color="on-photo" />
         </View>
       ) : (
-        <View className="items-center gap-1.5 pb-[22%]">
+        <View className="items-center gap-1.5 pb-[40%]">
           <Icon name={PROPERTY_TYPE_ICONS[type]} size={36} color="on-photo" />
           <Text variant="footnote" weight="medium" color="on-photo">
             No photo

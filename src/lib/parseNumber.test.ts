@@ -85,7 +85,7 @@ describe('parseNumber in percent', () => {
 describe('parseNumber errors', () => {
   it.each([
     ['  ', EURO_RULES, 'empty', 'Enter an amount such as 1,250'],
-    ['three', PERCENT_RULES, 'malformed', 'Enter a percentage such as 3.6'],
+    ['three', PERCENT_RULES, 'malformed', 'That is not a percentage such as 3.6'],
     ['-5', { ...EURO_RULES, minimum: 1000 }, 'tooSmall', 'Enter at least €1,000'],
     ['31', YEAR_RULES, 'tooLarge', 'Enter at most 30'],
     ['20,5', YEAR_RULES, 'notInteger', 'Enter a whole number'],

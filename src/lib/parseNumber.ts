@@ -71,7 +71,7 @@ export function parseNumber(text: string, rules: NumberRules): ParsedNumber {
   const trimmedText = text.trim();
   if (trimmedText === '') return reject('empty', `Enter ${example}`);
   const value = readNumber(trimmedText, rules.unit);
-  if (Number.isNaN(value)) return reject('malformed', `Enter ${example}`);
+  if (Number.isNaN(value)) return reject('malformed', `That is not ${example}`);
   if (value < rules.minimum) {
     return reject('tooSmall', `Enter at least ${formatLimit(rules.minimum)}`);
   }

@@ -59,7 +59,7 @@ describe('an invalid figure', () => {
     ['empty', ['90', '9', ''], /^Enter an amount/],
     ['negative', ['-900'], /^Enter at least/],
     ['absurd', ['9000', '90000', '900000000'], /^Enter at most/],
-    ['not a number', ['9oo'], /^Enter an amount/],
+    ['not a number', ['9oo'], /^That is not an amount/],
   ];
 
   test.each(INVALID_ENTRIES)('that is %s gets a message', async (_, texts, expectedMessage) => {

@@ -39,7 +39,8 @@ export function PropertyList({ items, viewKey, renderItem, emptyContent }: Prope
         ref={listRef}
         data={items}
         renderItem={renderItem}
-        keyExtractor={(item) => item.property.id}
+        // Keyed by position, so that a screen reader's order follows a new sort.
+        keyExtractor={(_item, index) => String(index)}
         ListEmptyComponent={emptyContent}
         // Otherwise a row restored at the top would be inserted above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}
